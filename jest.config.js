@@ -1,0 +1,44 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+/** Packages that ship only ES modules, which Jest has to transform. */
+const ESM = '@shopify|mobx|arktype|arkregex|@ark|@noble|p-limit|yocto-queue|lucide-react-native';
+
+const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+const PURE = ['src/domain', 'dev', 'plugins', 'scripts', 'bench'].map((folder) => `<rootDir>/${folder}/`);
+
+const nativeFakes = readdirSync(join(__dirname, 'test/native'))
+  .filter((name) => name.includes('.fake.'))
+  .map((name) => `<rootDir>/test/native/${name}`);
+
+function phone(os) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${os}/jest-preset`);
+  return {
+    ...preset,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: PURE,
+    testEnvironment: '<rootDir>/test/support/environment.js',
+    resolver: '<rootDir>/test/support/resolver.js',
+    moduleNameMapper: { ...preset.moduleNameMapper, ...alias },
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup.js',
+    ],
+    setupFilesAfterEnv: nativeFakes,
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((rule) =>
+      rule.replace('(?!(', `(?!(${ESM}|`),
+    ),
+  };
+}
+
+const pure = {
+  displayName: 'pure',
+  testMatch: PURE.map((folder) => `${folder}**/*.test.ts`),
+  modulePathIgnorePatterns: ['<rootDir>/(dist|public|.cache)/'],
+  moduleNameMapper: alias,
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM}|expo/virtual))`],
+};
+
+module.exports = { projects: [pure, phone('ios'), phone('android')], testTimeout: 120_000 };
