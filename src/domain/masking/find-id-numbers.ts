@@ -1,0 +1,74 @@
+import { groupBy, sortBy } from '../collections';
+import type { IsoDate } from '../dates';
+import { boundsOf, toFractions, type Point } from '../geometry';
+import type { IdRegion } from '../model/page';
+import type { RecognizedPage } from '../recognition';
+import { BoxFrame } from './box-frame';
+import { findUnreadCells } from './id-label-cells';
+import { findIdNumberSpans, starDigits } from './id-number-text';
+import { joinIntoRuns, outlineOf, piecesOf, textOf, type Piece, type Run } from './text-runs';
+
+export interface IdFindings {
+  /** From the top of the image down. */
+  regions: IdRegion[];
+  /** The same boxes with a star for each digit of a number. Only this may be read further or stored. */
+  redacted: RecognizedPage;
+}
+
+const ENDS_IN_FIRST_HALF = /(^|\D)\d{6}\s?\W?$/;
+const STARTS_WITH_SECOND_HALF = /^\W?\s?\d[\d*]{6}/;
+/** In text heights: how far down the next line of a cell is, and how far along the next cell of a row. */
+const NEXT_LINE = 2;
+const NEXT_CELL = 10;
+
+function numbersIn(runs: readonly Run[], today: IsoDate): Piece[][] {
+  return runs.flatMap((run) => findIdNumberSpans(textOf(run), today).map((span) => piecesOf(run, span)));
+}
+
+/** Halves that no run joins: a narrow cell wraps the number, or the form gives each half a cell. */
+function pairHalves(frames: readonly BoxFrame[]): Run[] {
+  const seconds = frames.filter(({ text }) => STARTS_WITH_SECOND_HALF.test(text));
+  const follows = (first: BoxFrame, second: BoxFrame) => {
+    const { x, y } = first.fromPage(second.start);
+    const lines = y / first.height;
+    return Math.abs(lines) < 0.5
+      ? x > 0 && x < first.length + NEXT_CELL * first.height
+      : lines > 0 && lines < NEXT_LINE && x < first.length && x + second.length > 0;
+  };
+  return frames
+    .filter(({ text }) => ENDS_IN_FIRST_HALF.test(text))
+    .flatMap((first) => seconds.filter((second) => follows(first, second)).map((second) => [first, second]));
+}
+
+/** Finds resident registration numbers, however the recognizer cut or ordered its boxes. */
+export function findIdNumbers(page: RecognizedPage, today: IsoDate): IdFindings {
+  const frames = page.boxes.map((box) => new BoxFrame(box));
+  const runs = joinIntoRuns(frames);
+  const inLine = numbersIn(runs, today);
+  const taken = new Set(inLine.flat().map((piece) => piece.frame));
+  const numbers = [...inLine, ...numbersIn(pairHalves(frames.filter((frame) => !taken.has(frame))), today)];
+  const cells = findUnreadCells(runs, numbers.flat());
+
+  const region = (kind: IdRegion['kind'], outline: readonly Point[]): IdRegion => ({
+    ...toFractions(boundsOf(outline), page),
+    kind,
+    dismissed: false,
+  });
+  const regions = [
+    ...numbers.map((pieces) => region('number', outlineOf(pieces))),
+    ...cells.map((cell) => region('cell', cell.outline)),
+  ];
+  const secrets = groupBy([...numbers, ...cells.map((cell) => cell.scraps)].flat(), (piece) => piece.frame);
+  const boxes = frames.map((frame) => {
+    const spans = secrets.get(frame);
+    return spans ? { ...frame.box, text: starDigits(frame.text, spans) } : frame.box;
+  });
+  return {
+    regions: sortBy(
+      regions,
+      ({ y }) => y,
+      ({ x }) => x,
+    ),
+    redacted: { ...page, boxes },
+  };
+}
