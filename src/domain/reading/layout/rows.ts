@@ -92,3 +92,8 @@ export function findInRows<Value>(
   }
   return found;
 }
+
+/** Text that has no place on a page, as a row. */
+export function rowOfText(text: string): Row {
+  return joinBoxes([{ value: text, left: 0, right: text.length, y: 0, height: 1 }]);
+}

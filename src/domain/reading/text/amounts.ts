@@ -1,0 +1,21 @@
+import { maxBy } from '../../collections';
+import { findInRows, rowOfText, type Row } from '../layout/rows';
+import type { Found } from '../layout/spot';
+
+/** 12,300 or 12.300. One more digit may follow: the circled number of the next cell. */
+const GROUPED = '[1-9]\\d{0,2}(?: ?[,.]{1,2} ?\\d{3}){1,2}(?!\\d\\d|[,.]\\d)';
+const BARE = '(?:[1-9]\\d{1,7}|0)(?![\\d+)]|[,.]\\d)';
+/** Pieces of dates, times, phone numbers, codes and formulas. */
+const NOT_AFTER = '(?<![\\d+제A-Za-z]|\\d[-.,:/~])';
+/** The same, and counts: years, months, days, times, ages, beds, floors, articles, tablets, doses. */
+const NOT_BEFORE = '(?![-:/~]\\d|[년월일회세인호층조정%]|m[glLm])';
+const AMOUNT = new RegExp(`${NOT_AFTER}(?:${GROUPED}|${BARE})${NOT_BEFORE}`, 'g');
+
+export function findAmounts(rows: readonly Row[]): Found<number>[] {
+  return findInRows(rows, AMOUNT, ([text]) => Number(text.replace(/\D/g, '')));
+}
+
+/** The amount in a piece of text: the largest, since a label's own number may stand beside it. */
+export function amountIn(text: string): number | null {
+  return maxBy(findAmounts([rowOfText(text)]), (amount) => amount.value)?.value ?? null;
+}

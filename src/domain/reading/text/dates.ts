@@ -1,0 +1,35 @@
+import { dateFromParts, type IsoDate } from '../../dates';
+import { findInRows, rowOfText, type Row } from '../layout/rows';
+import type { Found } from '../layout/spot';
+
+/** A dash, a dot, 년 (year) or 월 (month), whatever one of those was misread as, or just the gap that it left. */
+const BREAK = '(?:\\s*[^\\d\\s]{1,2}\\s*|\\s+)';
+
+const SPELLINGS = [
+  `(20\\d\\d)${BREAK}(\\d\\d?)${BREAK}(\\d\\d?)`, // 2024-03-09, 2024. 3. 9., 2024년 03월 09일
+  '(20\\d\\d)[-.]?(\\d\\d)[-.]?(\\d\\d)(?!\\d|\\s?-\\s?(?!20\\d{6})\\d)', // 20240309, with no serial after it
+  '([0-3]\\d) ?[-.,/년] ?(\\d\\d?) ?[-.,/월] ?(\\d\\d?)(?!\\d)', // 24.03.09
+];
+const DATE = new RegExp(`(?<!\\d)(?:${SPELLINGS.join('|')})`, 'g');
+
+/** Receipt and prescription numbers begin with their day: 20240309-00012. */
+const DATED_SERIAL = /(?<!\d)(20\d\d)(\d\d)(\d\d)(?=\s?-?\s?\d{3,6}(?!\d))/g;
+
+function toDate(match: RegExpExecArray): IsoDate | null {
+  const [year = 0, month = 0, day = 0] = match.slice(1).filter(Boolean).map(Number);
+  return dateFromParts(2000 + (year % 100), month, day);
+}
+
+export function findDates(rows: readonly Row[]): Found<IsoDate>[] {
+  return findInRows(rows, DATE, toDate);
+}
+
+export function findSerialDates(rows: readonly Row[]): Found<IsoDate>[] {
+  return findInRows(rows, DATED_SERIAL, toDate);
+}
+
+/** The first date in a piece of text, in any spelling that papers use. */
+export function dateIn(text: string): IsoDate | null {
+  const rows = [rowOfText(text)];
+  return (findDates(rows)[0] ?? findSerialDates(rows)[0])?.value ?? null;
+}
