@@ -10,6 +10,8 @@ export interface LocalFile {
  * `fileMissing`, and a write that does not fit with `storageFull`.
  */
 export interface Files {
+  /** For each launch: keeps the data out of a phone's cloud backup, and asks a browser never to evict it. */
+  prepare(): Promise<void>;
   read(path: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Not atomic: write under a new name, commit the row, then remove the old file. */
   write(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
@@ -20,6 +22,9 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** The paths of the files in a folder. */
   list(folder: string): Promise<string[]>;
-  /** Removes what pickers, the printer, image caches and earlier exports left outside the stored data. */
+  /**
+   * Removes what pickers, the printer, image caches and earlier exports left outside the stored data. That
+   * includes picked files still in use, so it is for launch and for erasing everything.
+   */
   sweepTemporary(): Promise<void>;
 }

@@ -1,0 +1,44 @@
+import {
+  ExternalCachesDirectoryPath,
+  ExternalDirectoryPath,
+  TemporaryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { OUTGOING_FOLDER } from './path';
+
+const CACHE_FOLDERS = [OUTGOING_FOLDER, 'DocumentPicker', 'ImageManipulator', 'Print'];
+/** The cropper's folder, and the one where iOS puts its own copy of a picked document. */
+const SYSTEM_TEMPORARY_FOLDER = /^react-native-image-crop-picker$|-Inbox$/;
+
+/** Android's camera shots and gallery copies. A root is empty on iOS and null without external storage. */
+const EXTERNAL_FOLDERS = [
+  { root: ExternalDirectoryPath, name: 'Pictures' },
+  { root: ExternalCachesDirectoryPath, name: 'temp' },
+];
+
+/** Every folder in which the app or one of its libraries leaves copies of the user's papers. */
+export function temporaryFolders(): (Directory | File)[] {
+  return [
+    ...CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)),
+    ...new Directory(`file://${TemporaryDirectoryPath}`)
+      .list()
+      .filter(({ name }) => SYSTEM_TEMPORARY_FOLDER.test(name)),
+    ...EXTERNAL_FOLDERS.flatMap(({ root, name }) => (root ? new Directory(`file://${root}`, name) : [])),
+  ];
+}
+
+/** Deletes a file if it is a temporary copy: a picker can also hand out the user's own file. Never throws. */
+export function discardTemporary(uri: string): void {
+  try {
+    const file = new File(uri);
+    if (temporaryFolders().some((folder) => realUri(file).startsWith(realUri(folder)))) file.delete();
+  } catch {
+    // It is gone already, or the next launch sweeps it.
+  }
+}
+
+/** On iOS /var is a link to /private/var, and the system hands out both spellings. */
+function realUri({ uri }: Directory | File): string {
+  return uri.replace('file:///private/', 'file:///');
+}
