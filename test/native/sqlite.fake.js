@@ -7,7 +7,6 @@ const FOLDER = `${disk.pathOf(disk.roots.document)}/SQLite`;
 const IN_MEMORY = ':memory:';
 const CHANGE =
   /(?:^|;)\s*((?:INSERT|UPDATE|DELETE|REPLACE|CREATE|DROP|ALTER|VACUUM|COMMIT|PRAGMA user_version\s*=)[^(;\n]*)/im;
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
 const SQLITE_ERROR = 1;
 
 const connections = new Set();
@@ -32,7 +31,8 @@ class NativeDatabase {
   async initAsync() {
     faults.assertAlive();
     if (this.users++ > 0) return;
-    this.db = new global.SQL.Database(this.isOnDisk() ? disk.read(this.path) : new Uint8Array());
+    this.opened = this.isOnDisk() ? disk.read(this.path) : new Uint8Array();
+    this.db = new global.SQL.Database(this.opened);
     connections.add(this);
     if (this.path) disk.write(this.path, () => this.bytes());
   }
@@ -84,19 +84,20 @@ class NativeDatabase {
         if (this.isInTransaction()) this.db.exec('ROLLBACK');
         throw new Error('database or disk is full');
       }
+      if (change) this.changed = true;
       return action();
     });
   }
 
-  /** sql.js exports by closing and reopening, which would lose a transaction and the pragmas. */
+  /** sql.js exports a fresh copy, which differs in its header, and cannot make one of a damaged file. */
   bytes() {
-    if (this.isInTransaction()) throw new Error('The database file cannot be read during a transaction');
-    const pragmas = CONNECTION_PRAGMAS.map(
-      (name) => `PRAGMA ${name} = ${this.db.exec(`PRAGMA ${name}`)[0].values[0][0]}`,
-    );
-    const bytes = this.db.export();
-    this.db.exec(pragmas.join(';'));
-    return bytes;
+    if (!this.changed) return this.opened;
+    try {
+      this.db.exec('SELECT 1 FROM sqlite_schema');
+    } catch {
+      return this.opened;
+    }
+    return this.db.export();
   }
 
   disconnect() {

@@ -6,7 +6,7 @@ import { Failure, type StorageFailure } from '@/domain/failure';
 const RESERVE_BYTES = 5_000_000;
 
 /** iOS words its errors in the user's language, so a full disk is told by the space that is left. */
-export function explainWriteError(cause: unknown, size: number): unknown {
+export function explainWriteError(cause: unknown, size = 0): unknown {
   return Paths.availableDiskSpace < size + RESERVE_BYTES
     ? new Failure<StorageFailure>('storageFull', { cause })
     : cause;

@@ -1,0 +1,3 @@
+import type { ScreenGuard } from './types';
+
+export const screenGuard: ScreenGuard = { protect: () => () => {} };

@@ -1,0 +1,28 @@
+const { randomUUID } = require('node:crypto');
+
+const { disk } = require('./disk.fake');
+
+/** `jobs` holds each call's options. While `hangs` is set, no call is answered. */
+const printService = { jobs: [], hangs: false };
+
+const mockPrint = {
+  /** Lays nothing out: the PDF has one blank page for each section. */
+  async printToFileAsync(options) {
+    printService.jobs.push(options);
+    if (printService.hangs) return new Promise(() => {});
+    const { html, width = 612, height = 792 } = options;
+    const pdf = await require('@cantoo/pdf-lib').PDFDocument.create();
+    const numberOfPages = html.match(/<section class="page\b/g)?.length ?? 1;
+    for (let page = 0; page < numberOfPages; page++)
+      pdf.addPage([width, height]).drawRectangle({ opacity: 0 });
+    const uri = `${disk.roots.cache}Print/${randomUUID()}.pdf`;
+    disk.append(uri, await pdf.save({ objectsPerTick: Infinity }));
+    return { uri, numberOfPages };
+  },
+};
+
+jest.mock('expo-print', () => mockPrint);
+
+beforeEach(() => void Object.assign(printService, { jobs: [], hangs: false }));
+
+module.exports = { printService };
