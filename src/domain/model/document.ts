@@ -1,4 +1,5 @@
 import type { Instant, IsoDate } from '../dates';
+import { Failure } from '../failure';
 
 export const DOCUMENT_TYPES = ['receipt', 'itemized', 'prescription', 'other'] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
@@ -60,4 +61,20 @@ export interface Document extends DocumentFields {
   createdAt: Instant;
   /** When the user last confirmed its fields. */
   savedAt: Instant;
+}
+
+/** The day of care, by which a document is grouped. */
+export function serviceDateOf(document: Pick<DocumentFields, 'treatmentDate' | 'paymentDate'>): IsoDate {
+  const date = document.treatmentDate ?? document.paymentDate;
+  if (!date) throw new Failure('dateRequired');
+  return date;
+}
+
+type Issued = Pick<Document, 'institutionName' | 'marks'>;
+
+/** By business number where both papers show one, since a name is more easily misread. */
+export function isSameInstitution(a: Issued, b: Issued): boolean {
+  if (a.marks.businessNumber && b.marks.businessNumber)
+    return a.marks.businessNumber === b.marks.businessNumber;
+  return a.institutionName.replace(/\s/g, '') === b.institutionName.replace(/\s/g, '');
 }

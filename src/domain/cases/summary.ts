@@ -1,0 +1,58 @@
+import { rulesOn } from '../claims/plan-year';
+import type { WorkedCase } from '../claims/work-out';
+import { unique } from '../collections';
+import type { IsoDate } from '../dates';
+import { deadlineOf, urgencyOf, type Urgency } from '../deadlines/deadline';
+import type { Document, DocumentType } from '../model/document';
+import type { Ledger } from '../model/ledger';
+
+export type CaseStatus = 'draft' | 'ready' | 'submitted';
+
+export type WantedPaper = Extract<DocumentType, 'prescription' | 'itemized'>;
+
+/** A case with everything that is derived from it. */
+export interface CaseSummary extends WorkedCase {
+  institutions: string[];
+  status: CaseStatus;
+  /** What keeps a draft from being ready. A saved document always has a date. */
+  lacks: 'amount' | 'name' | null;
+  /** Papers that the plan wants and the case does not have. They do not make it a draft. */
+  missingPapers: WantedPaper[];
+  deadline: IsoDate | null;
+  /** Null once the case is submitted, and while there is still plenty of time. */
+  urgency: Urgency | null;
+}
+
+export function summarize(ledger: Ledger, worked: WorkedCase, today: IsoDate): CaseSummary {
+  const { documents } = worked;
+  const institutions = unique(documents.map((document) => document.institutionName).filter(Boolean));
+  const deadline = deadlineOf(ledger, worked);
+  const known = { ...worked, institutions, deadline };
+  if (worked.submitted)
+    return { ...known, status: 'submitted', lacks: null, missingPapers: [], urgency: null };
+
+  const lacks = lackOf(documents);
+  return {
+    ...known,
+    status: lacks ? 'draft' : 'ready',
+    lacks,
+    missingPapers: missingPapersOf(ledger, worked),
+    urgency: deadline === null ? null : urgencyOf(deadline, today, ledger.settings.reminderLeadDays),
+  };
+}
+
+function lackOf(documents: readonly Document[]): CaseSummary['lacks'] {
+  const paidFor = documents.filter((document) => document.patientPaid > 0);
+  if (paidFor.length === 0) return 'amount';
+  return paidFor.some((document) => document.institutionName !== '') ? null : 'name';
+}
+
+function missingPapersOf(ledger: Ledger, { serviceDate, documents }: WorkedCase): WantedPaper[] {
+  const { requirePrescription, requireItemizedAbove } = rulesOn(ledger, serviceDate);
+  const wanted = documents.flatMap(({ type, institutionKind, patientPaid }): WantedPaper[] => {
+    if (type !== 'receipt') return [];
+    if (institutionKind === 'pharmacy') return requirePrescription ? ['prescription'] : [];
+    return patientPaid > (requireItemizedAbove ?? Infinity) ? ['itemized'] : [];
+  });
+  return unique(wanted).filter((type) => !documents.some((document) => document.type === type));
+}

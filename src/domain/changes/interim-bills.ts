@@ -1,0 +1,76 @@
+import { sortBy, sumBy } from '../collections';
+import { isSameInstitution, serviceDateOf, type Document, type Part } from '../model/document';
+import type { Ledger } from '../model/ledger';
+import { withRows } from '../model/rows';
+
+/** A bill, and how much of it another bill also holds. */
+interface Bill {
+  document: Document;
+  isFrozen: boolean;
+  repeated: number;
+}
+
+const isRepeat = (part: Part): boolean => part.category === 'uncovered' && part.reason === 'earlierReceipt';
+const ownParts = (document: Document): Part[] => document.parts.filter((part) => !isRepeat(part));
+const amountOf = (parts: readonly Part[]): number => sumBy(parts, (part) => part.amount);
+
+/**
+ * A stay's final bill includes its interim bills. After `changed` was added, edited or deleted, this takes
+ * the repeated money off the final bill, or off the interim ones where the final bill is already submitted.
+ */
+export function settleStay(ledger: Ledger, changed: Document): Ledger {
+  if (!isStayBill(changed)) return ledger;
+  const stay = [...ledger.documents.values()].filter((each) => isStayBill(each) && isSameStay(each, changed));
+  if (![changed, ...stay].some((document) => document.marks.bill === 'interim')) return ledger;
+
+  const bills = sortBy(
+    stay,
+    (document) => Number(document.marks.bill !== 'interim'),
+    (document) => document.patientPaid,
+  ).map((document): Bill => {
+    const isFrozen = Boolean(ledger.cases.get(document.caseId)?.submitted);
+    return { document, isFrozen, repeated: isFrozen ? amountOf(document.parts.filter(isRepeat)) : 0 };
+  });
+  bills.forEach((bill, index) => takeOffRepeats(bill, bills.slice(0, index)));
+
+  return {
+    ...ledger,
+    documents: withRows(ledger.documents, bills.filter((bill) => !bill.isFrozen).map(toDocument)),
+  };
+}
+
+function takeOffRepeats(bill: Bill, earlier: readonly Bill[]): void {
+  const included = earlier.filter(
+    ({ document }) => document.marks.bill === 'interim' && covers(bill.document, document),
+  );
+  const claimedElsewhere = sumBy(included, ({ document, repeated }) => document.patientPaid - repeated);
+  let twice = Math.min(bill.document.marks.alreadyPaid ?? 0, claimedElsewhere) - bill.repeated;
+
+  for (const carrier of [bill, ...included]) {
+    if (carrier.isFrozen || twice <= 0) continue;
+    const room = carrier.document.patientPaid - amountOf(ownParts(carrier.document)) - carrier.repeated;
+    const taken = Math.min(twice, room);
+    carrier.repeated += taken;
+    twice -= taken;
+  }
+}
+
+function toDocument({ document, repeated }: Bill): Document {
+  const repeat: Part = { category: 'uncovered', amount: repeated, reason: 'earlierReceipt', item: '' };
+  return { ...document, parts: repeated > 0 ? [...ownParts(document), repeat] : ownParts(document) };
+}
+
+function isStayBill({ marks }: Document): boolean {
+  return marks.bill === 'interim' || Boolean(marks.alreadyPaid);
+}
+
+function isSameStay(a: Document, b: Document): boolean {
+  return a.personId === b.personId && isSameInstitution(a, b) && (covers(a, b) || covers(b, a));
+}
+
+/** Whether one bill's period holds the first day of the other's. */
+function covers(outer: Document, inner: Document): boolean {
+  const first = serviceDateOf(outer);
+  const last = outer.marks.lastDay ?? outer.paymentDate ?? first;
+  return first <= serviceDateOf(inner) && serviceDateOf(inner) <= last;
+}

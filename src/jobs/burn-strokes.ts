@@ -1,0 +1,54 @@
+import { Failure, type StorageFailure } from '@/domain/failure';
+import { strokePath } from '@/domain/masking/strokes';
+import type { MaskStroke } from '@/domain/model/page';
+import type { SkiaModule } from '@/platform/skia/types';
+
+const JPEG_QUALITY = 90;
+
+/**
+ * Paints strokes into a copy of a JPEG, at the image's own size. Any step that fails stops it: there is no
+ * result without the paint.
+ */
+export function burnStrokes(
+  { Skia, ImageFormat, PaintStyle, StrokeCap, StrokeJoin }: SkiaModule,
+  jpeg: Uint8Array,
+  strokes: readonly MaskStroke[],
+): Uint8Array<ArrayBuffer> {
+  const owned: { dispose(): void }[] = [];
+  const own = <Resource extends { dispose(): void }>(resource: Resource | null): Resource => {
+    owned.unshift(required(resource));
+    return required(resource);
+  };
+
+  try {
+    const image = own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(jpeg))));
+    const size = { width: image.width(), height: image.height() };
+    // A CPU surface: a GPU one can be smaller than a photo.
+    const surface = own(Skia.Surface.Make(size.width, size.height));
+    const canvas = surface.getCanvas();
+    canvas.drawImage(image, 0, 0);
+
+    const paint = own(Skia.Paint());
+    paint.setColor(Skia.Color('black'));
+    // Smoothed edges are partly see-through, and would leave a readable seam where two strokes meet.
+    paint.setAntiAlias(false);
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeCap(StrokeCap.Round);
+    paint.setStrokeJoin(StrokeJoin.Round);
+    for (const stroke of strokes) {
+      // A pixel wider on each side, so that rounding never leaves out a pixel that counts as covered.
+      paint.setStrokeWidth(stroke.width * size.width + 2);
+      canvas.drawPath(own(Skia.Path.MakeFromSVGString(strokePath(stroke.points, size))), paint);
+    }
+
+    const snapshot = own(surface.makeImageSnapshot());
+    return new Uint8Array(required(snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY)));
+  } finally {
+    for (const resource of owned) resource.dispose();
+  }
+}
+
+function required<Value>(value: Value | null): Value {
+  if (!value) throw new Failure<StorageFailure>('imageUnreadable');
+  return value;
+}
