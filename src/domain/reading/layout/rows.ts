@@ -1,80 +1,131 @@
 import { maxBy, sortBy } from '../../collections';
 import type { Found, Spot } from './spot';
+import type { Strip } from './tilt';
+
+export interface LevelBox extends Spot {
+  strip: Strip;
+}
 
 /** One printed line, put together again however the recognizer cut it. */
 export interface Row {
-  /** Neighbouring boxes are joined by a space, and by a tab where they are far apart. */
+  /** Neighbouring boxes are joined by a space, or by a tab where they are as far apart as two cells. */
   text: string;
-  /** The place of each character of the text. */
-  glyphs: Spot[];
+  pieces: Piece[];
+}
+
+/** Something read from a row's characters, from `start` up to `end`. */
+export interface Printed<Value> extends Found<Value> {
+  row: Row;
+  start: number;
+  end: number;
+}
+
+interface Piece extends Spot {
+  text: string;
+  /** Where its text starts in the row's. */
+  start: number;
 }
 
 /** In heights of the text. */
-const SAME_LINE = 0.5;
+const SAME_LINE = 0.45;
 const CELL_GAP = 1.2;
-const NARROW_GLYPH = 0.55;
+/** A step up or down counts this many times as much as a gap, in choosing which line a box carries on. */
+const STEP_COST = 8;
+/** Digits, Latin letters and spaces, against a Hangul syllable. */
+const NARROW_WIDTH = 0.55;
 const FIRST_WIDE_CODE = 0x1100;
 
-export function rowsOf(boxes: readonly Found<string>[], lineHeight: number): Row[] {
-  const chains: Found<string>[][] = [];
-  const endsByBand = new Map<number, Map<Found<string>, Found<string>[]>>();
-  const endsNear = (y: number) => {
-    const band = Math.round(y / lineHeight);
-    const ends = endsByBand.get(band) ?? new Map<Found<string>, Found<string>[]>();
-    endsByBand.set(band, ends);
-    return ends;
-  };
+/** Sweeps the page from the left, adding each box to the line whose end is level with it and nearest. */
+export function chainBoxes(boxes: readonly LevelBox[], textHeight: number): LevelBox[][] {
+  type End = { box: LevelBox; line: LevelBox[] };
+  const lines: LevelBox[][] = [];
+  const ends = new Map<number, End[]>();
+  const bandOf = (box: Spot) => Math.round(box.y / textHeight);
+  const endsIn = (band: number) => ends.get(band) ?? [];
+
   for (const box of sortBy(
     boxes,
     (each) => each.left,
     (each) => each.y,
   )) {
-    const level = [-1, 0, 1]
-      .flatMap((step) => [...endsNear(box.y + step * lineHeight).keys()])
-      .filter((end) => Math.abs(end.y - box.y) < SAME_LINE * Math.min(end.height, box.height));
-    const previous = maxBy(level, (end) => end.right - 4 * Math.abs(end.y - box.y));
-    const chain = (previous && endsNear(previous.y).get(previous)) ?? [];
-    if (previous) endsNear(previous.y).delete(previous);
-    else chains.push(chain);
-    chain.push(box);
-    endsNear(box.y).set(box, chain);
+    const band = bandOf(box);
+    const end = maxBy(
+      endsIn(band)
+        .concat(endsIn(band - 1), endsIn(band + 1))
+        .filter((each) => carriesOn(each.box, box)),
+      (each) => each.box.right - STEP_COST * Math.abs(each.box.y - box.y),
+    );
+    const line = end?.line ?? [];
+    if (end)
+      ends.set(
+        bandOf(end.box),
+        endsIn(bandOf(end.box)).filter((each) => each !== end),
+      );
+    else lines.push(line);
+    line.push(box);
+    ends.set(band, endsIn(band).concat({ box, line }));
   }
-  return sortBy(chains, (chain) => chain[0]?.y ?? 0).map(joinBoxes);
+  return sortBy(lines, (line) => line[0]?.y ?? 0);
 }
 
-function joinBoxes(chain: readonly Found<string>[]): Row {
-  const row: Row = { text: '', glyphs: [] };
-  let previous: Spot | undefined;
-  for (const box of chain) {
-    if (previous) {
-      row.text += box.left - previous.right > CELL_GAP * box.height ? '\t' : ' ';
-      row.glyphs.push({ left: previous.right, right: box.left, y: box.y, height: box.height });
-    }
-    row.text += box.value;
-    row.glyphs.push(...glyphsOf(box));
-    previous = box;
-  }
+function carriesOn(end: Spot, box: Spot): boolean {
+  return Math.abs(end.y - box.y) < (SAME_LINE * (end.height + box.height)) / 2;
+}
+
+export function toRow(line: readonly LevelBox[]): Row {
+  const row: Row = { text: '', pieces: [] };
+  line.forEach(({ strip, left, right, y, height }, index) => {
+    const previous = line[index - 1];
+    if (previous)
+      row.text += left - previous.right > CELL_GAP * Math.max(height, previous.height) ? '\t' : ' ';
+    const text = strip.source.text.normalize('NFC').trim();
+    row.pieces.push({ text, start: row.text.length, left, right, y, height });
+    row.text += text;
+  });
   return row;
 }
 
-function glyphsOf({ value, left, right, y, height }: Found<string>): Spot[] {
-  const widths = value.split('').map((char) => (char.charCodeAt(0) < FIRST_WIDE_CODE ? NARROW_GLYPH : 1));
-  const unit = (right - left) / widths.reduce((sum, width) => sum + width, 0);
-  let x = left;
-  return widths.map((width) => ({ left: x, right: (x += width * unit), y, height }));
+/** Text that has no place on a page, as a row. */
+export function rowOfText(text: string): Row {
+  return { text, pieces: [{ text, start: 0, left: 0, right: text.length, y: 0, height: 1 }] };
 }
 
-/** The place of the row's characters from `start` up to `end`. */
-export function spotIn(row: Row, start: number, end: number): Spot {
-  const first = row.glyphs[start];
-  const last = row.glyphs[end - 1];
-  if (!first || !last) throw new RangeError('The characters are not in the row.');
+export function printedIn<Value>(row: Row, start: number, end: number, value: Value): Printed<Value> {
+  const first = pieceAt(row, start);
+  const last = pieceAt(row, end - 1);
   return {
-    left: first.left,
-    right: last.right,
+    value,
+    row,
+    start,
+    end,
+    left: edgeIn(first, start),
+    right: edgeIn(last, end),
     y: (first.y + last.y) / 2,
     height: (first.height + last.height) / 2,
   };
+}
+
+function pieceAt({ pieces }: Row, index: number): Piece {
+  let [low, high] = [0, pieces.length - 1];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if ((pieces[middle]?.start ?? 0) <= index) low = middle;
+    else high = middle - 1;
+  }
+  const piece = pieces[low];
+  if (!piece) throw new RangeError('A row has at least one piece.');
+  return piece;
+}
+
+/** Recognizers give no place for a character, so it is estimated from the widths of those before it. */
+function edgeIn({ text, start, left, right }: Piece, index: number): number {
+  let before = 0;
+  let whole = 0;
+  for (let at = 0; at < text.length; at++) {
+    whole += text.charCodeAt(at) < FIRST_WIDE_CODE ? NARROW_WIDTH : 1;
+    if (at < index - start) before = whole;
+  }
+  return left + ((right - left) * before) / whole;
 }
 
 /** Every match of a global pattern that `parse` accepts. */
@@ -82,18 +133,13 @@ export function findInRows<Value>(
   rows: readonly Row[],
   pattern: RegExp,
   parse: (match: RegExpExecArray) => Value | null,
-): Found<Value>[] {
-  const found: Found<Value>[] = [];
+): Printed<Value>[] {
+  const found: Printed<Value>[] = [];
   for (const row of rows) {
     for (let match = pattern.exec(row.text); match; match = pattern.exec(row.text)) {
       const value = parse(match);
-      if (value !== null) found.push({ value, ...spotIn(row, match.index, match.index + match[0].length) });
+      if (value !== null) found.push(printedIn(row, match.index, pattern.lastIndex, value));
     }
   }
-  return found;
-}
-
-/** Text that has no place on a page, as a row. */
-export function rowOfText(text: string): Row {
-  return joinBoxes([{ value: text, left: 0, right: text.length, y: 0, height: 1 }]);
+  return sortBy(found, (each) => each.y);
 }

@@ -1,6 +1,10 @@
 import { maxBy } from '../../collections';
-import { findInRows, rowOfText, type Row } from '../layout/rows';
-import type { Found } from '../layout/spot';
+import { findInRows, rowOfText, type Printed, type Row } from '../layout/rows';
+
+export interface Amount extends Printed<number> {
+  /** It has a thousands separator, so it is no code or count. */
+  isGrouped: boolean;
+}
 
 /** 12,300 or 12.300. One more digit may follow: the circled number of the next cell. */
 const GROUPED = '[1-9]\\d{0,2}(?: ?[,.]{1,2} ?\\d{3}){1,2}(?!\\d\\d|[,.]\\d)';
@@ -11,8 +15,11 @@ const NOT_AFTER = '(?<![\\d+제A-Za-z]|\\d[-.,:/~])';
 const NOT_BEFORE = '(?![-:/~]\\d|[년월일회세인호층조정%]|m[glLm])';
 const AMOUNT = new RegExp(`${NOT_AFTER}(?:${GROUPED}|${BARE})${NOT_BEFORE}`, 'g');
 
-export function findAmounts(rows: readonly Row[]): Found<number>[] {
-  return findInRows(rows, AMOUNT, ([text]) => Number(text.replace(/\D/g, '')));
+export function findAmounts(rows: readonly Row[]): Amount[] {
+  return findInRows(rows, AMOUNT, ([text]) => Number(text.replace(/\D/g, ''))).map((amount) => ({
+    ...amount,
+    isGrouped: amount.end - amount.start > String(amount.value).length,
+  }));
 }
 
 /** The amount in a piece of text: the largest, since a label's own number may stand beside it. */
