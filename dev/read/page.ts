@@ -1,0 +1,30 @@
+import { turnPage } from '@/domain/orientation';
+import type { ReadingOptions } from '@/domain/reading/read-paper';
+import type { RecognizedPage } from '@/domain/recognition';
+import { prepareImage, scanImage, type Findings } from '@/jobs/scan';
+import { images } from '@/platform/images/index.web';
+import { recognizer } from '@/platform/recognizer/index.web';
+
+export interface ScannedImage extends Findings {
+  /** What the recognizer saw, upright, with any ID number still in it. */
+  page: RecognizedPage;
+  imageHash: string;
+}
+
+declare global {
+  var scanDataUrl: (url: string, options: ReadingOptions) => Promise<ScannedImage>;
+}
+
+globalThis.scanDataUrl = async (url, options) => {
+  const { bytes, ...size } = await prepareImage({ images }, url);
+  const uri = URL.createObjectURL(new Blob([bytes]));
+  try {
+    // Called apart from the scan, which would pass a broken recognizer off as a page without text.
+    const boxes = await recognizer.recognize(uri);
+    const services = { images, recognizer: { recognize: () => Promise.resolve(boxes) } };
+    const { reading, idRegions, turn, imageHash } = await scanImage(services, { uri, ...size }, options);
+    return { reading, idRegions, turn, imageHash, page: turnPage({ ...size, boxes }, turn) };
+  } finally {
+    URL.revokeObjectURL(uri);
+  }
+};

@@ -1,0 +1,39 @@
+import pLimit from 'p-limit';
+
+import { startWorker, WORKER_FOLDER } from '../../web-worker';
+import type { Models } from './models';
+import type { Paddle } from './paddle';
+import { loadTesseract } from './tesseract';
+
+/** Each set of models takes some 200 MB. */
+const MAX_SETS = 4;
+
+function startModels(): Models {
+  const paddle = startWorker<Paddle>('paddle');
+  const tesseract = loadTesseract({
+    workerPath: `${WORKER_FOLDER}/tesseract.worker.js`,
+    corePath: WORKER_FOLDER,
+    langPath: WORKER_FOLDER,
+  });
+  return {
+    detect: (image) => paddle.ask((models) => models.detect(image)),
+    readDigits: (line) => paddle.ask((models) => models.readDigits(line)),
+    readHangul: async (line) => (await tesseract).readHangul(line),
+  };
+}
+
+/** One set of models for each core. A call goes to the first that is free. */
+export function startModelPool(): Models {
+  const free = Array.from({ length: Math.min(MAX_SETS, navigator.hardwareConcurrency) }, startModels);
+  const whenFree = pLimit(free.length);
+  const borrow = <Result>(task: (models: Models) => Promise<Result>): Promise<Result> =>
+    whenFree(() => {
+      const models = free.pop() as Models;
+      return task(models).finally(() => free.push(models));
+    });
+  return {
+    detect: (image) => borrow((models) => models.detect(image)),
+    readDigits: (line) => borrow((models) => models.readDigits(line)),
+    readHangul: (line) => borrow((models) => models.readHangul(line)),
+  };
+}
