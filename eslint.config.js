@@ -21,7 +21,7 @@ const LAYERS = {
 const ban = (name, importNames, message) => ({ name, importNames, message });
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'public', '.expo', '.cache', 'android', 'ios', 'test-results']),
+  globalIgnores(['dist', '.expo', '.cache', 'android', 'ios', 'test-results']),
   expo,
   {
     rules: { eqeqeq: 'error', 'import/no-named-as-default-member': 'off', 'import/namespace': 'off' },

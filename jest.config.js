@@ -2,7 +2,7 @@ const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
 
 /** Packages that ship only ES modules, which Jest has to transform. */
-const ESM = '@shopify|mobx|arktype|arkregex|@ark|@noble|p-limit|yocto-queue|lucide-react-native';
+const ESM = '@shopify|mobx|arktype|arkregex|@ark|@noble|p-limit|yocto-queue|@rn-primitives';
 
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
 const PURE = ['src/domain', 'dev', 'plugins', 'scripts', 'bench'].map((folder) => `<rootDir>/${folder}/`);
@@ -15,12 +15,17 @@ function phone(os) {
   const { watchPlugins, ...preset } = require(`jest-expo/${os}/jest-preset`);
   return {
     ...preset,
+    displayName: os,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: PURE,
     testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: '<rootDir>/test/support/resolver.js',
-    moduleNameMapper: { ...preset.moduleNameMapper, ...alias },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...alias,
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
@@ -36,7 +41,7 @@ function phone(os) {
 const pure = {
   displayName: 'pure',
   testMatch: PURE.map((folder) => `${folder}**/*.test.ts`),
-  modulePathIgnorePatterns: ['<rootDir>/(dist|public|.cache)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'],
   moduleNameMapper: alias,
   transformIgnorePatterns: [`/node_modules/(?!(${ESM}|expo/virtual))`],
 };

@@ -5,6 +5,9 @@ import { Failure, type StorageFailure } from '@/domain/failure';
 
 export type Connection = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
 
+/** More statements for the same transaction, which stand or fall with it. */
+export type Alongside = (sql: Connection) => Promise<void>;
+
 /**
  * The one connection, behind one queue. expo-sqlite lets any other statement join an open transaction, so
  * reads wait their turn too. A task must not call back into the database: it would wait for itself.

@@ -3,10 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Failure } from '@/domain/failure';
 
 import { Database } from './database';
-import { firstFormat } from './migrations/001-first-format';
-
-/** A database's format is the number of these that it has had. */
-const MIGRATIONS = [firstFormat];
+import { MIGRATIONS } from './migrations';
 
 const DATABASE_NAME = 'claims.db';
 

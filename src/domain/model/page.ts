@@ -34,3 +34,11 @@ export interface Page extends Size {
   reading: Reading | null;
   imageHash: string | null;
 }
+
+declare const isSafeToExport: unique symbol;
+
+/** A page's image with all its paint on. Only the pages store makes one, so an original cannot pass for it. */
+export interface ImageToExport extends Size {
+  path: string;
+  [isSafeToExport]: true;
+}

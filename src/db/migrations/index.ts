@@ -1,0 +1,4 @@
+import { firstFormat } from './001-first-format';
+
+/** A database's format is the number of these that it has had. */
+export const MIGRATIONS = [firstFormat];

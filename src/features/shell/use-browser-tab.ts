@@ -1,0 +1,2 @@
+/** A phone takes the app's name and language from its native configuration. */
+export function useBrowserTab(): void {}

@@ -1,0 +1,80 @@
+import { defineMessages } from './messages';
+
+/** The product's words, the same on every screen and on the PDF's cover. */
+export const terms = defineMessages({
+  en: {
+    me: 'Me',
+    documentType: {
+      receipt: 'Receipt',
+      itemized: 'Itemized statement',
+      prescription: 'Prescription',
+      other: 'Other',
+    },
+    institutionKind: { hospital: 'Hospital', pharmacy: 'Pharmacy', unknown: 'Unknown' },
+    category: { general: 'General', upgradedRoom: 'Upgraded room', herbal: 'Herbal', uncovered: 'Uncovered' },
+    status: { draft: 'Draft', ready: 'Ready', submitted: 'Submitted' },
+    figure: {
+      paid: 'Patient paid',
+      excluded: 'Excluded',
+      deductible: 'Deductible',
+      ownShare: 'Own share',
+      overLimit: 'Over the annual limit',
+      claim: 'Claim',
+    },
+    exclusion: {
+      uncovered: 'Not covered by the plan',
+      excludedItem: 'Excluded item',
+      notPaid: 'Not paid (discount or rounding)',
+      earlierReceipt: 'On an earlier receipt',
+      roomLimit: 'Over the upgraded-room limit',
+      herbalLimit: 'Over the herbal limit',
+    },
+    lacks: { amount: 'Needs an amount', name: 'Needs an institution name' },
+    missingPaper: { prescription: 'Needs a prescription', itemized: 'Needs an itemized statement' },
+    maskState: {
+      exposed: 'ID number not masked',
+      unchecked: 'Check for ID numbers',
+      masked: 'ID number masked',
+    },
+    rule: {
+      deductiblePerCase: 'Deductible per case',
+      annualLimit: 'Annual limit',
+      claimWindowMonths: 'Claim window',
+      upgradedRoomDailyLimit: 'Upgraded-room limit',
+      herbalAnnualLimit: 'Herbal limit',
+    },
+  },
+  ko: {
+    me: '나',
+    documentType: { receipt: '영수증', itemized: '세부내역서', prescription: '처방전', other: '기타' },
+    institutionKind: { hospital: '병원', pharmacy: '약국', unknown: '모름' },
+    category: { general: '일반', upgradedRoom: '상급병실', herbal: '한약', uncovered: '지원 제외' },
+    status: { draft: '작성 중', ready: '청구 가능', submitted: '제출 완료' },
+    figure: {
+      paid: '환자부담액',
+      excluded: '지원 제외',
+      deductible: '공제액',
+      ownShare: '자기부담분',
+      overLimit: '연간 한도 초과',
+      claim: '청구액',
+    },
+    exclusion: {
+      uncovered: '지원 대상 아님',
+      excludedItem: '지원 제외 항목',
+      notPaid: '내지 않은 금액(할인·절사)',
+      earlierReceipt: '이전 영수증에 포함',
+      roomLimit: '상급병실 한도 초과',
+      herbalLimit: '한약 한도 초과',
+    },
+    lacks: { amount: '금액 필요', name: '기관명 필요' },
+    missingPaper: { prescription: '처방전 필요', itemized: '세부내역서 필요' },
+    maskState: { exposed: '주민번호 안 가림', unchecked: '주민번호 확인 필요', masked: '주민번호 가림' },
+    rule: {
+      deductiblePerCase: '건당 공제액',
+      annualLimit: '연간 한도',
+      claimWindowMonths: '청구 기한',
+      upgradedRoomDailyLimit: '상급병실 한도',
+      herbalAnnualLimit: '한약 한도',
+    },
+  },
+});

@@ -1,0 +1,71 @@
+import { makeAutoObservable } from 'mobx';
+
+import type { CaseSummary } from '@/domain/cases/summary';
+import { estimateYear, type Estimate } from '@/domain/claims/estimate';
+import { planYearOf } from '@/domain/claims/plan-year';
+import { maxBy, sortBy, unique } from '@/domain/collections';
+import { openDeadlines, urgencyOf, type CaseDeadline } from '@/domain/deadlines/deadline';
+
+import type { ClockStore } from './clock-store';
+import type { LedgerStore } from './ledger-store';
+
+/** The live money and deadlines, derived from the ledger and today's date. */
+export class ClaimsStore {
+  private chosenYear: number | null = null;
+
+  constructor(
+    private readonly ledger: LedgerStore,
+    private readonly clock: ClockStore,
+  ) {
+    makeAutoObservable(this);
+  }
+
+  /** The plan year on show. Until one is chosen: this year, or while that is empty the latest with cases. */
+  get year(): number {
+    const latest = maxBy(this.ledger.current.cases.values(), (each) => each.serviceDate);
+    return this.chosenYear ?? planYearOf(this.ledger.current, latest?.serviceDate ?? this.clock.today);
+  }
+
+  /** The years worth choosing from, latest first. */
+  get years(): number[] {
+    const { current } = this.ledger;
+    const dates = [this.clock.today, ...Array.from(current.cases.values(), (each) => each.serviceDate)];
+    return sortBy(unique([this.year, ...dates.map((date) => planYearOf(current, date))]), (year) => -year);
+  }
+
+  showYear(year: number): void {
+    this.chosenYear = year;
+  }
+
+  get estimate(): Estimate {
+    return this.estimateOf(this.year);
+  }
+
+  /** Works a year out when it is first asked for, and again only after the ledger or the day has changed. */
+  get estimateOf(): (year: number) => Estimate {
+    const { current } = this.ledger;
+    const { today } = this.clock;
+    const estimates: Record<number, Estimate> = {};
+    return (year) => (estimates[year] ??= estimateYear(current, year, today));
+  }
+
+  summaryOf(caseId: string): CaseSummary | undefined {
+    const found = this.ledger.current.cases.get(caseId);
+    if (!found) return undefined;
+    return this.estimateOf(planYearOf(this.ledger.current, found.serviceDate)).cases.find(
+      ({ id }) => id === caseId,
+    );
+  }
+
+  get deadlines(): CaseDeadline[] {
+    return openDeadlines(this.ledger.current);
+  }
+
+  /** In every plan year, nearest deadline first. */
+  get dueSoon(): CaseSummary[] {
+    const { reminderLeadDays } = this.ledger.current.settings;
+    return this.deadlines
+      .filter(({ deadline }) => urgencyOf(deadline, this.clock.today, reminderLeadDays) === 'dueSoon')
+      .flatMap(({ caseId }) => this.summaryOf(caseId) ?? []);
+  }
+}

@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+
+import { groupDigits, parseWon, regroupWhileTyping } from '@/domain/typing/won';
+
+import { typography, useColors } from '../theme';
+import { Field, useFieldBox, type FieldProps } from './field';
+
+type InputProps = Pick<
+  TextInputProps,
+  'autoFocus' | 'inputMode' | 'multiline' | 'onSubmitEditing' | 'placeholder' | 'readOnly' | 'secureTextEntry'
+>;
+
+type TextFieldProps<Form extends FieldValues> = FieldProps<Form, string> & InputProps;
+
+interface Tidying {
+  whileTyping?(previous: string, typed: string): string;
+  onLeaving?(typed: string): string;
+}
+
+export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> & Tidying): ReactNode {
+  const { control, name, label, hint, warning, below, onFocus, whileTyping, onLeaving, ...input } = props;
+  const {
+    field: { ref, onChange, onBlur, value },
+    fieldState,
+  } = useController({ control, name });
+  const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+  const error = fieldState.error?.message;
+  const box = useFieldBox({ error, warning, isFocused }) as TextStyle;
+
+  return (
+    <Field label={label} hint={hint} warning={warning} error={error} below={below}>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? warning ?? hint}
+        value={value}
+        onChangeText={(typed) => onChange(whileTyping?.(value, typed) ?? typed)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setFocused(false);
+          if (onLeaving) onChange(onLeaving(value));
+          onBlur();
+        }}
+        // Keyboards and spelling services would otherwise learn, and may upload, what is typed.
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        autoCapitalize="none"
+        placeholderTextColor={colors.inkSoft}
+        style={[
+          typography.body,
+          box,
+          styles.input,
+          input.multiline && styles.multiline,
+          { color: colors.ink },
+        ]}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+/** An amount as a field holds it: empty for none. */
+export function amountText(won: number | null): string {
+  return won ? groupDigits(won) : '';
+}
+
+function tidyAmount(typed: string): string {
+  const won = parseWon(typed);
+  return won === null || !Number.isSafeInteger(won) ? typed : groupDigits(won);
+}
+
+/** Shows an amount's commas. What it cannot understand stays as typed, for the form's rule to report. */
+export function AmountField<Form extends FieldValues>(props: TextFieldProps<Form>): ReactNode {
+  return <TextField inputMode="numeric" whileTyping={regroupWhileTyping} onLeaving={tidyAmount} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  // The border shows the focus.
+  input: { outlineWidth: 0, outlineStyle: 'solid' },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+});
