@@ -1,16 +1,16 @@
-import { groupBy } from '../collections';
+import { groupBy, sortBy } from '../collections';
 import type { IsoDate } from '../dates';
 import type { Rect } from '../geometry';
 import type { RecognizedPage } from '../recognition';
 import { LABELS, type LabelName } from './labels';
-import { toRow, type Row } from './layout/rows';
-import type { Found, Spot } from './layout/spot';
+import { toRow, type Printed, type Row } from './layout/rows';
+import type { Spot } from './layout/spot';
 import { straighten } from './layout/straighten';
 import { findAmounts, type Amount } from './text/amounts';
 import { cellsOf, type Cell } from './text/cells';
 import { findDates } from './text/dates';
 import { findWords, vocabularyOf, type Word } from './text/find-words';
-import { isInSentence, standsAlone } from './text/prose';
+import { adjoins, isInSentence, standsAlone } from './text/prose';
 
 export type Label = Word<LabelName>;
 export type { Amount };
@@ -20,16 +20,17 @@ export interface Sheet {
   rows: readonly Row[];
   labels: readonly Label[];
   amounts: readonly Amount[];
-  dates: readonly Found<IsoDate>[];
+  dates: readonly Printed<IsoDate>[];
   cells: readonly Cell[];
   /** The usual height of a box, in pixels. */
   textHeight: number;
+  /** How well the page was recognized, judged by its labels, whose right spelling is known. */
+  quality: 'clean' | 'flawed' | 'poor';
   labelsFor: (...names: LabelName[]) => Label[];
-  labelsIn: (row: Row) => readonly Label[];
   locate: (spot: Spot) => Rect;
 }
 
-const VOCABULARY = vocabularyOf(Object.entries(LABELS) as [LabelName, readonly string[]][]);
+const VOCABULARY = vocabularyOf(LABELS);
 
 /** Two-syllable labels that are so common that a near miss is more likely one of them than another word. */
 const ON_EVERY_FORM = new Set<LabelName>(['issuer', 'sum', 'paymentMethod']);
@@ -37,27 +38,55 @@ const ON_EVERY_FORM = new Set<LabelName>(['issuer', 'sum', 'paymentMethod']);
 /** No form prints one label more often. The limit keeps the work linear on a page that is no form. */
 const MAX_REPEATS = 12;
 
+/** Shares of the labels that have a misread syllable. */
+const FLAWED_SHARE = 0.05;
+const POOR_SHARE = 0.5;
+
 export function sheetOf(page: RecognizedPage, today: IsoDate): Sheet {
   const { lines, textHeight, locate } = straighten(page);
   const rows = lines.map(toRow);
-  const byRow = new Map(rows.map((row) => [row, findWords(row, VOCABULARY).filter(isLabel)]));
-  const labels = [...byRow.values()].flat();
+  const contents = rows.map(contentOf);
+  const labels = sortBy(
+    contents.flatMap((content) => content.labels),
+    (label) => label.y,
+  );
   const byName = groupBy(labels, (label) => label.value);
   return {
     rows,
     labels,
-    amounts: findAmounts(rows),
+    amounts: sortBy(
+      contents.flatMap((content) => content.amounts),
+      (amount) => amount.y,
+    ),
     dates: findDates(rows).filter((date) => date.value <= today),
-    cells: [...byRow].flatMap(([row, inRow]) => cellsOf(row, inRow)),
+    cells: contents.flatMap((content) => content.cells),
     textHeight,
+    quality: qualityOf(labels),
     labelsFor: (...names) => names.flatMap((name) => byName.get(name)?.slice(0, MAX_REPEATS) ?? []),
-    labelsIn: (row) => byRow.get(row) ?? [],
     locate,
   };
 }
 
-/** Two syllables turn up inside many longer words, and the small print uses the form's own terms. */
-function isLabel(word: Label): boolean {
-  if (isInSentence(word)) return false;
+function contentOf(row: Row): Pick<Sheet, 'labels' | 'amounts' | 'cells'> {
+  const words = findWords(row, VOCABULARY).filter(isWholeWord);
+  const numbers = findAmounts([row]);
+  const labels = words.filter(
+    (word) => !isInSentence(word) || numbers.some((number) => adjoins(word, number)),
+  );
+  const amounts = numbers.filter(
+    (number) => number.value === 0 || !isInSentence(number) || labels.some((label) => adjoins(label, number)),
+  );
+  return { labels, amounts, cells: cellsOf(row, labels) };
+}
+
+/** Two syllables turn up inside many longer words, and are one letter away from many others. */
+function isWholeWord(word: Label): boolean {
   return word.spelling.length > 2 || (standsAlone(word) && (word.isExact || ON_EVERY_FORM.has(word.value)));
+}
+
+function qualityOf(labels: readonly Label[]): Sheet['quality'] {
+  const long = labels.filter((label) => label.spelling.length > 3);
+  const misread = long.filter((label) => !label.isExact).length;
+  if (misread >= POOR_SHARE * long.length) return 'poor';
+  return misread > FLAWED_SHARE * long.length ? 'flawed' : 'clean';
 }

@@ -1,22 +1,25 @@
-import { maxBy, sortBy } from '../../collections';
+import { sortBy } from '../../collections';
 import { daysBetween, type IsoDate } from '../../dates';
 import type { LabelName } from '../labels';
-import { gapBetween, isRightOf, linesApart, linesBelow, type Found, type Spot } from '../layout/spot';
+import { distanceBelow, distanceBeside, nearest } from '../layout/neighbours';
+import type { Printed } from '../layout/rows';
+import { gapBetween, isRightOf, linesApart, type Spot } from '../layout/spot';
 import type { Doubt } from '../reading';
 import type { Sheet } from '../sheet';
-import { findSerialDates } from '../text/dates';
+import { findSerialDates, findTraces, mayBeMisreadAs } from '../text/dates';
+import { isInSentence } from '../text/prose';
 import type { Form } from './form';
 import type { Verdict } from './verdict';
 
-interface LabelledDate extends Found<IsoDate> {
-  label: LabelName | undefined;
+interface PaperDate extends Printed<IsoDate> {
+  label?: LabelName;
 }
 
 export interface PaperDates {
   treatment: Verdict<IsoDate>;
   payment: Verdict<IsoDate>;
   /** The end of the period billed, where that is longer than a day. */
-  lastDay?: Found<IsoDate>;
+  lastDay?: Printed<IsoDate>;
 }
 
 const DATE_LABELS: LabelName[] = [
@@ -27,6 +30,7 @@ const DATE_LABELS: LabelName[] = [
   'printDate',
   'otherDate',
   'receiptNumber',
+  'patientNumber',
 ];
 
 /** The labels of the day of treatment, best first. */
@@ -36,99 +40,138 @@ const TREATMENT_LABELS: Partial<Record<Form, LabelName[]>> = {
 };
 const USUAL_TREATMENT_LABELS: LabelName[] = ['treatmentDate', 'dispensingDate'];
 
-/** In heights of the text. Overprinted values drift by more than a line. */
-const BESIDE = { lines: 1.4, gap: 16 };
-const BELOW = { lines: 3.5, gap: 4 };
-const RANGE_GAP = 8;
+/** In heights of the text: the widest gap between a period's two days. */
+const PERIOD_GAP = 6;
 /** A payment later than this after the treatment is more likely a misread digit. */
 const USUAL_DAYS_TO_PAY = 62;
 const LONGEST_PERIOD_DAYS = 366;
 
 export function readDates(sheet: Sheet, form: Form): PaperDates {
-  const labels = sheet.labelsFor(...DATE_LABELS);
-  const dates = sheet.dates
-    .map((date) => {
-      const near = labels.filter((label) => distanceFrom(label, date) < Infinity);
-      return { ...date, label: maxBy(near, (label) => -distanceFrom(label, date))?.value };
-    })
-    .filter((date) => date.label !== 'otherDate');
+  const dates = labelDates(sheet, sheet.dates);
+  if (form === 'cardSlip') return { treatment: { doubt: null, others: dates }, payment: readSlipDate(dates) };
   const treatment = readTreatmentDate(sheet, form, dates);
-  const lastDay = treatment.chosen && dates.find((date) => endsPeriod(treatment.chosen!, date));
-  return { treatment, payment: readPaymentDate(form, dates, treatment, lastDay), lastDay };
+  const first = treatment.chosen;
+  const lastDay = first && dates.find((date) => isPeriod(first, date));
+  return { treatment, payment: readPaymentDate(sheet, form, dates, treatment, lastDay), lastDay };
 }
 
-/** A value stands right of its label or, in a table's head, under it. */
-function distanceFrom(label: Spot, date: Spot): number {
-  const gap = gapBetween(label, date);
-  const lines = linesBelow(label, date);
-  if (isRightOf(label, date) && Math.abs(lines) < BESIDE.lines && gap < BESIDE.gap)
-    return Math.abs(lines) + gap / 6;
-  return lines > 0.5 && lines < BELOW.lines && gap < BELOW.gap ? lines + gap / 6 : Infinity;
+function labelDates(sheet: Sheet, dates: readonly Printed<IsoDate>[]): PaperDate[] {
+  const labels = sheet.labelsFor(...DATE_LABELS);
+  return dates
+    .map((date) => ({
+      ...date,
+      label: nearest(labels, (label) => Math.min(distanceBeside(label, date), distanceBelow(label, date)))
+        ?.value,
+    }))
+    .filter((date) =>
+      date.label ? date.label !== 'otherDate' && date.label !== 'patientNumber' : !isInSentence(date),
+    );
 }
 
-function followsOnLine(first: Spot, next: Spot): boolean {
-  return isRightOf(first, next) && linesApart(first, next) < 0.6 && gapBetween(first, next) < RANGE_GAP;
+function follows(first: Spot, next: Spot): boolean {
+  return isRightOf(first, next) && linesApart(first, next) < 0.6 && gapBetween(first, next) < PERIOD_GAP;
 }
 
-function endsPeriod(first: Found<IsoDate>, date: LabelledDate): boolean {
-  if (date.value <= first.value || !followsOnLine(first, date)) return false;
+function isPeriod(first: PaperDate, last: PaperDate): boolean {
+  if (last.value <= first.value || !follows(first, last)) return false;
   return (
-    (date.label ?? 'treatmentDate') === 'treatmentDate' &&
-    daysBetween(first.value, date.value) <= LONGEST_PERIOD_DAYS
+    (last.label ?? 'treatmentDate') === 'treatmentDate' &&
+    daysBetween(first.value, last.value) <= LONGEST_PERIOD_DAYS
   );
 }
 
-function readTreatmentDate(sheet: Sheet, form: Form, dates: readonly LabelledDate[]): Verdict<IsoDate> {
-  if (form === 'cardSlip') return { doubt: null, others: dates };
-  const printed = [...dates, ...findSerialDates(sheet.rows)];
-  const times = (date: Found<IsoDate>) => printed.filter((other) => other.value === date.value).length;
-  const labelled =
-    (TREATMENT_LABELS[form] ?? USUAL_TREATMENT_LABELS)
-      .map((name) => dates.filter((date) => date.label === name))
-      .find((found) => found.length > 0) ?? [];
-  const firstDays = labelled.filter(
-    (date) => !labelled.some((other) => other.value < date.value && followsOnLine(other, date)),
+function readTreatmentDate(
+  sheet: Sheet,
+  form: Form,
+  dates: readonly PaperDate[],
+): Verdict<IsoDate, PaperDate> {
+  const printed = [...dates, ...labelDates(sheet, findSerialDates(sheet.rows))];
+  const times = (date: PaperDate) => printed.filter((other) => other.value === date.value).length;
+  const pool = form === 'prescription' ? printed : dates;
+  const groups = (TREATMENT_LABELS[form] ?? USUAL_TREATMENT_LABELS).map((name) =>
+    pool.filter((date) => date.label === name),
   );
+  const placed = ([...groups, datesInHead(sheet, form, dates)].find((group) => group.length > 0) ?? []).slice(
+    0,
+    8,
+  );
+  const firstDays = placed.map((date) => dates.find((other) => isPeriod(other, date)) ?? date);
   const [chosen, ...rest] = sortBy(firstDays, (date) => -times(date));
-  if (chosen) {
-    const isTied = rest.some((date) => date.value !== chosen.value && times(date) === times(chosen));
-    return { chosen, doubt: isTied ? 'severalCandidates' : null, others: [...rest, ...printed] };
+  if (!chosen) {
+    const guess = dates.find((date) => !date.label) ?? printed[0];
+    return { chosen: guess, doubt: guess ? 'noLabel' : 'notFound', others: printed };
   }
-  const guess = dates.find((date) => !date.label) ?? printed[0];
-  return { chosen: guess, doubt: guess ? 'noLabel' : 'notFound', others: printed };
+  const others = [...rest, ...printed];
+  if (rest.some((date) => date.value !== chosen.value && times(date) === times(chosen)))
+    return { chosen, doubt: 'severalCandidates', others };
+  return { chosen, doubt: times(chosen) > 1 ? null : doubtOfLoneDate(sheet, chosen, dates), others };
+}
+
+/** Above a hospital form's table, the only date without a label of its own is the day of treatment. */
+function datesInHead(sheet: Sheet, form: Form, dates: readonly PaperDate[]): PaperDate[] {
+  const body = sheet.labelsFor('totalCost', 'medicineCost', 'copayment', 'uninsured', 'gridRow');
+  if (form === 'pharmacyReceipt' || body.length === 0) return [];
+  const hasTime = ({ row, end }: PaperDate) => /^\s?\d\d[: ]\d\d/.test(row.text.slice(end));
+  return dates.filter((date) => !date.label && !hasTime(date) && body.every((label) => label.y > date.y));
+}
+
+/** Nothing confirms the digits of a date that is printed once, but the paper's other dates can speak against it. */
+function doubtOfLoneDate(sheet: Sheet, date: PaperDate, dates: readonly PaperDate[]): Doubt | null {
+  if (date.isDoubtful || sheet.quality === 'poor') return 'hardToRead';
+  return dates.some((other) => other.value < date.value || mayBeMisreadAs(other.value, date.value))
+    ? 'unconfirmed'
+    : null;
+}
+
+function readSlipDate(dates: readonly PaperDate[]): Verdict<IsoDate> {
+  const labelled = dates.find((date) => date.label === 'paymentDate');
+  const chosen = labelled ?? dates[0];
+  return { chosen, doubt: labelled ? null : chosen ? 'noLabel' : 'notFound', others: dates };
 }
 
 function readPaymentDate(
+  sheet: Sheet,
   form: Form,
-  dates: readonly LabelledDate[],
+  dates: readonly PaperDate[],
   treatment: Verdict<IsoDate>,
-  lastDay?: Found<IsoDate>,
+  lastDay?: PaperDate,
 ): Verdict<IsoDate> {
-  const fromFoot = [...dates].reverse();
-  const isReceipt = form === 'hospitalReceipt' || form === 'pharmacyReceipt';
-  if (!isReceipt && form !== 'cardSlip' && form !== 'unknown') return { doubt: null, others: [] };
+  if (form !== 'hospitalReceipt' && form !== 'pharmacyReceipt' && form !== 'unknown')
+    return { doubt: null, others: [] };
+  const others = [...dates].reverse();
   const visit = treatment.chosen;
   // A pharmacy issues its receipt on payment. A hospital prints one whenever it is asked, even years later.
-  const labelled = dates.filter(
-    ({ label }) => label === 'paymentDate' || (label === 'printDate' && form === 'pharmacyReceipt'),
-  );
-  const chosen = labelled.find((date) => date.label === 'paymentDate') ?? labelled[0];
-  if (chosen)
+  const names: LabelName[] = form === 'pharmacyReceipt' ? ['paymentDate', 'printDate'] : ['paymentDate'];
+  const [labelled] = names.flatMap((name) => dates.filter((date) => date.label === name));
+  if (labelled) {
+    if (labelled.value === visit?.value || labelled.value === lastDay?.value)
+      return { chosen: labelled, doubt: null, others };
+    const isOdd =
+      visit &&
+      (labelled.value < visit.value ||
+        mayBeMisreadAs(visit.value, labelled.value) ||
+        daysBetween((lastDay ?? visit).value, labelled.value) > USUAL_DAYS_TO_PAY);
+    const isRepeated = dates.some((date) => date !== labelled && date.value === labelled.value);
     return {
-      chosen,
-      doubt: visit ? doubtOfPayment(chosen.value, visit.value, (lastDay ?? visit).value) : null,
-      others: fromFoot,
+      chosen: labelled,
+      doubt: !isRepeated && (isOdd || labelled.isDoubtful || sheet.quality === 'poor') ? 'unconfirmed' : null,
+      others,
     };
-  if (form === 'cardSlip')
-    return { chosen: dates[0], doubt: dates[0] ? 'noLabel' : 'notFound', others: dates };
+  }
+  if (!visit) return { doubt: null, others };
 
-  const printDays = fromFoot.filter(
-    (date) => visit && linesApart(visit, date) > 1 && (!date.label || date.label === 'printDate'),
-  );
-  const sameDay = printDays.find((date) => date.value === visit?.value);
-  return { chosen: sameDay, doubt: sameDay ? treatment.doubt : null, others: fromFoot };
-}
-
-function doubtOfPayment(paid: IsoDate, firstDay: IsoDate, lastDay: IsoDate): Doubt | null {
-  return paid < firstDay || daysBetween(lastDay, paid) > USUAL_DAYS_TO_PAY ? 'unconfirmed' : null;
+  const isElsewhere = (spot: Spot) => linesApart(visit, spot) > 1;
+  const printDays = others.filter((date) => isElsewhere(date) && (!date.label || date.label === 'printDate'));
+  const sameDay = printDays.find((date) => date.value === visit.value);
+  if (sameDay) return { chosen: sameDay, doubt: treatment.doubt, others };
+  const traces = [
+    ...findTraces(sheet.rows, visit.value).filter(
+      (trace) => isElsewhere(trace) && !sheet.dates.some((date) => date.row === trace.row),
+    ),
+    ...(form === 'pharmacyReceipt' ? sheet.labelsFor('printDate') : []),
+  ];
+  const [trace] = traces;
+  return trace
+    ? { chosen: { ...trace, value: visit.value }, doubt: 'hardToRead', others }
+    : { doubt: null, others };
 }

@@ -3,8 +3,8 @@ import type { Doubt, FieldReading } from '../reading';
 import type { Sheet } from '../sheet';
 
 /** What the evidence on a paper says about one field. */
-export interface Verdict<Value> {
-  chosen?: Found<Value>;
+export interface Verdict<Value, Chosen extends Found<Value> = Found<Value>> {
+  chosen?: Chosen;
   doubt: Doubt | null;
   /** Best first. They may repeat, and hold the chosen value. */
   others: readonly Found<Value>[];

@@ -18,14 +18,18 @@ export interface Printed<Value> extends Found<Value> {
   row: Row;
   start: number;
   end: number;
+  /** The recognizer itself was unsure of it. Not every recognizer says. */
+  isDoubtful: boolean;
 }
 
 interface Piece extends Spot {
   text: string;
   /** Where its text starts in the row's. */
   start: number;
+  isDoubtful: boolean;
 }
 
+const SURE_CONFIDENCE = 0.8;
 /** In heights of the text. */
 const SAME_LINE = 0.45;
 const CELL_GAP = 1.2;
@@ -79,7 +83,8 @@ export function toRow(line: readonly LevelBox[]): Row {
     if (previous)
       row.text += left - previous.right > CELL_GAP * Math.max(height, previous.height) ? '\t' : ' ';
     const text = strip.source.text.normalize('NFC').trim();
-    row.pieces.push({ text, start: row.text.length, left, right, y, height });
+    const isDoubtful = (strip.source.confidence ?? 1) < SURE_CONFIDENCE;
+    row.pieces.push({ text, start: row.text.length, isDoubtful, left, right, y, height });
     row.text += text;
   });
   return row;
@@ -87,7 +92,10 @@ export function toRow(line: readonly LevelBox[]): Row {
 
 /** Text that has no place on a page, as a row. */
 export function rowOfText(text: string): Row {
-  return { text, pieces: [{ text, start: 0, left: 0, right: text.length, y: 0, height: 1 }] };
+  return {
+    text,
+    pieces: [{ text, start: 0, isDoubtful: false, left: 0, right: text.length, y: 0, height: 1 }],
+  };
 }
 
 export function printedIn<Value>(row: Row, start: number, end: number, value: Value): Printed<Value> {
@@ -98,6 +106,7 @@ export function printedIn<Value>(row: Row, start: number, end: number, value: Va
     row,
     start,
     end,
+    isDoubtful: first.isDoubtful || last.isDoubtful,
     left: edgeIn(first, start),
     right: edgeIn(last, end),
     y: (first.y + last.y) / 2,

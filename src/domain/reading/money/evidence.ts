@@ -22,7 +22,7 @@ const MOST_REPEATS = 2;
 /** The lead over the next amount that leaves no doubt. */
 const CLEAR_LEAD = 1.5;
 
-export function weighEvidence(sheet: Sheet, evidence: readonly Evidence[]): Verdict<number> {
+export function weighEvidence(sheet: Sheet, evidence: readonly Evidence[]): Verdict<number, Amount> {
   const ranked = sortBy(
     evidence.filter((each) => each.isLabelled || scoreOf(each) > 0),
     (each) => -scoreOf(each),

@@ -1,5 +1,5 @@
-import { maxBy, sortBy, sumBy } from '../../collections';
-import { gapBetween, isRightOf, linesApart, type Spot } from '../layout/spot';
+import { sortBy, sumBy } from '../../collections';
+import { isRightOf, linesApart } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
 import { LEAST_AMOUNT } from './pairing';
 
@@ -16,6 +16,8 @@ export interface Grid {
   addsUp: boolean;
   /** The insurer's cell of that row. */
   insurerShare?: Amount;
+  /** Where the two insured columns end, in pixels from the left. */
+  insuredEdge: number;
 }
 
 /** Papers round their totals down by up to this much. */
@@ -33,7 +35,10 @@ export function readGrid(sheet: Sheet, amounts: readonly Amount[], cost: Amount 
     ([first]) => first && labels.some((label) => isRightOf(label, first) && linesApart(label, first) < 0.7),
   );
   const totals = proven ?? labelled.pop() ?? [];
-  return { lines, totals, addsUp: proven !== undefined, insurerShare: insurerCell(sheet, totals) };
+  const insuredEdge =
+    sortBy(sheet.labelsFor('insurerShare'), (label) => label.left)[0]?.right ?? totals[1]?.right ?? 0;
+  const insurerShare = isInsured(totals, insuredEdge) ? totals[1] : undefined;
+  return { lines, totals, addsUp: proven !== undefined, insurerShare, insuredEdge };
 }
 
 function linesOf(amounts: readonly Amount[]): Amount[][] {
@@ -57,6 +62,16 @@ function startAddingUpTo(line: readonly Amount[], total: number): Amount[][] {
   return last < 0 ? [] : [line.slice(0, last + 1)];
 }
 
-function insurerCell(sheet: Sheet, totals: readonly Amount[]): Amount | undefined {
-  return totals[1];
+/** Blank cells leave no trace, so a row that starts right of the insured columns has no insurer's share. */
+function isInsured(line: readonly Amount[], insuredEdge: number): boolean {
+  const [first] = line;
+  return first !== undefined && first.left < insuredEdge;
+}
+
+export function splitByPayer(
+  { insuredEdge }: Grid,
+  line: readonly Amount[],
+): { copayment: number; uninsured: number } {
+  if (line.length < 2 || !isInsured(line, insuredEdge)) return { copayment: 0, uninsured: sumOf(line) };
+  return { copayment: sumOf(line.slice(0, 1)), uninsured: sumOf(line.slice(2)) };
 }

@@ -1,6 +1,7 @@
 import { maxBy } from '../../collections';
 import type { LabelName } from '../labels';
-import { isRightOf, linesBelow } from '../layout/spot';
+import { nearest } from '../layout/neighbours';
+import { gapBetween, isRightOf, linesBelow } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
 import type { Evidence } from './evidence';
 import { MAX_ROUNDING, readGrid, sumOf, type Grid } from './grid';
@@ -20,17 +21,23 @@ const SUMMARY_LABELS: LabelName[] = ['totalCost', 'patientTotal', 'due', 'alread
 const NEXT_CELL = 4;
 
 export function readHospitalBill(sheet: Sheet): HospitalBill {
-  const [anchor] = amountsFor(sheet, ...SUMMARY_LABELS);
-  const column = anchor ? columnThrough(sheet, anchor) : [];
-  const above = column.filter(
-    (amount) =>
-      anchor && amount.y < anchor.y && amount.value >= anchor.value && amount.isGrouped === anchor.isGrouped,
+  const labelled = amountsFor(sheet, ...SUMMARY_LABELS);
+  // A landscape sheet repeats its totals on a stub, which lies further from the grid.
+  const [gridRow] = sheet.labelsFor('gridRow');
+  const inner = nearest(labelled, (amount) =>
+    gridRow ? gapBetween(gridRow, amount) + (isRightOf(gridRow, amount) ? 0 : 1000) : 0,
   );
-  const cost = amountsFor(sheet, 'totalCost')[0] ?? maxBy(above, (amount) => amount.value);
-  const summary = column.filter((amount) => amount.y >= (cost ?? anchor ?? amount).y);
-  const inSummary = new Set(column);
+  const column = inner ? columnThrough(sheet, inner) : [];
+  const top = column.find((amount) => labelled.includes(amount));
+  const above = column.filter(
+    (amount) => top && amount.y < top.y && amount.value >= top.value && amount.isGrouped === top.isGrouped,
+  );
+  const cost =
+    amountsFor(sheet, 'totalCost').find((amount) => column.includes(amount)) ??
+    maxBy(above, (amount) => amount.value);
+  const summary = column.filter((amount) => amount.y >= (cost ?? top ?? amount).y);
   const inGrid = sheet.amounts.filter(
-    (amount) => !inSummary.has(amount) && !(anchor && isRightOf(anchor, amount)),
+    (amount) => !summary.includes(amount) && (!inner || amount.right < inner.right - inner.height),
   );
   return { grid: readGrid(sheet, inGrid, cost), summary, cost };
 }

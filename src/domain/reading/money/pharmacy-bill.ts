@@ -2,7 +2,7 @@ import { maxBy } from '../../collections';
 import { gapBetween, linesBelow, type Spot } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
 import { largestFirst, type Evidence } from './evidence';
-import { amountsFor, columnUnder, isRoundedFrom, LEAST_AMOUNT } from './pairing';
+import { columnUnder, isRoundedFrom } from './pairing';
 
 /**
  * A pharmacy receipt lists the total cost, the co-payment, the insurer's share and the uninsured cost, and

@@ -1,6 +1,5 @@
 import { dateFromParts, type IsoDate } from '../../dates';
-import { findInRows, rowOfText, type Row } from '../layout/rows';
-import type { Found } from '../layout/spot';
+import { findInRows, rowOfText, type Printed, type Row } from '../layout/rows';
 
 /** A dash, a dot, 년 (year) or 월 (month), whatever one of those was misread as, or just the gap that it left. */
 const BREAK = '(?:\\s*[^\\d\\s]{1,2}\\s*|\\s+)';
@@ -15,17 +14,34 @@ const DATE = new RegExp(`(?<!\\d)(?:${SPELLINGS.join('|')})`, 'g');
 /** Receipt and prescription numbers begin with their day: 20240309-00012. */
 const DATED_SERIAL = /(?<!\d)(20\d\d)(\d\d)(\d\d)(?=\s?-?\s?\d{3,6}(?!\d))/g;
 
+const LOOK_ALIKE_DIGITS = ['06', '08', '09', '17', '38', '56', '68', '89'];
+
 function toDate(match: RegExpExecArray): IsoDate | null {
   const [year = 0, month = 0, day = 0] = match.slice(1).filter(Boolean).map(Number);
   return dateFromParts(2000 + (year % 100), month, day);
 }
 
-export function findDates(rows: readonly Row[]): Found<IsoDate>[] {
+export function findDates(rows: readonly Row[]): Printed<IsoDate>[] {
   return findInRows(rows, DATE, toDate);
 }
 
-export function findSerialDates(rows: readonly Row[]): Found<IsoDate>[] {
+export function findSerialDates(rows: readonly Row[]): Printed<IsoDate>[] {
   return findInRows(rows, DATED_SERIAL, toDate);
+}
+
+/** Where a date seems to be printed but was read only in part: two of its year, month and day are there. */
+export function findTraces(rows: readonly Row[], date: IsoDate): Printed<IsoDate>[] {
+  const [year, month, day] = date.split('-').map((part) => part.replace(/^0/, '0?'));
+  const pairs = [`${year}\\D{1,5}${month}`, `${year}\\D.{0,8}${day}\\s*일`, `${month}\\s*월\\s*${day}`];
+  return findInRows(rows, new RegExp(`(?<!\\d)(?:${pairs.join('|')})(?!\\d)`, 'g'), () => date);
+}
+
+/** Whether two dates differ only in one digit, by a pair that recognizers confuse. */
+export function mayBeMisreadAs(printed: IsoDate, read: IsoDate): boolean {
+  const pairs = printed
+    .split('')
+    .flatMap((digit, at) => (digit === read[at] ? [] : [[digit, read[at]].sort().join('')]));
+  return pairs.length === 1 && LOOK_ALIKE_DIGITS.includes(pairs.join());
 }
 
 /** The first date in a piece of text, in any spelling that papers use. */

@@ -39,9 +39,10 @@ const INSIDE_WORD_COST = 0.3;
 /** No word runs on over a number, or from one cell of several syllables into another. */
 const PHRASE = /[가-힣](?:(?!\d[\d,.]{2}|(?<=[가-힣]{2})\t[가-힣]{2}).)*/g;
 
-export function vocabularyOf<Key>(words: Iterable<readonly [Key, readonly string[]]>): Vocabulary<Key> {
-  const places = [...words].flatMap(([key, spellings]) =>
-    spellings.flatMap((spelling) => {
+/** Each key has its spellings, separated by spaces. */
+export function vocabularyOf<Key extends string>(words: Record<Key, string>): Vocabulary<Key> {
+  const places = (Object.keys(words) as Key[]).flatMap((key) =>
+    words[key].split(/\s+/).flatMap((spelling) => {
       const entry = { key, spelling, budget: BUDGET_BY_LENGTH[spelling.length] ?? LONG_WORD_BUDGET };
       return spelling.split('').map((_, offset) => ({ entry, offset }));
     }),

@@ -1,11 +1,21 @@
 /** A Hangul syllable is one character built of an initial consonant, a vowel and perhaps a final consonant. */
 const FIRST_SYLLABLE = 0xac00;
 const LAST_SYLLABLE = 0xd7a3;
-const FINALS = 28;
-const VOWELS = 21;
+const INITIALS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
+const VOWELS = 'ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ';
+const FINALS = ' ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ';
 
-/** What it costs to take one syllable for another that differs in 0, 1, 2 or all 3 of its letters. */
-const COST_BY_DIFFERENCES = [0, 0.4, 0.8, 1];
+/** Letters that differ by one short stroke. */
+const LOOK_ALIKES = new Set(
+  [
+    'ㅇㅁ ㅁㅂ ㅇㅎ ㅎㅊ ㅈㅊ ㅅㅈ ㄴㄷ ㄷㅌ ㄹㅌ ㄱㅋ ㅁㅍ ㅂㅍ',
+    'ㅓㅕ ㅓㅣ ㅕㅣ ㅏㅑ ㅏㅣ ㅗㅛ ㅗㅡ ㅜㅠ ㅜㅡ ㅐㅔ ㅔㅖ ㅚㅢ ㅚㅘ ㅟㅢ ㅟㅝ',
+  ].flatMap((pairs) => pairs.split(' ')),
+);
+
+/** What one wrong letter costs. A lost, added or wholly different syllable costs 1. */
+export const LOOK_ALIKE_COST = 0.25;
+const LETTER_COST = 0.4;
 
 export function isSyllable(code: number): boolean {
   return code >= FIRST_SYLLABLE && code <= LAST_SYLLABLE;
@@ -15,17 +25,25 @@ export function syllablesOf(text: string): string {
   return text.replace(/[^가-힣]+/g, '');
 }
 
-/** Recognizers mostly get one letter of a syllable wrong (총 as 충), so that costs least. */
+function letterCost(letters: string, a: number, b: number): number {
+  const printed = letters.charAt(Math.floor(a) % letters.length);
+  const read = letters.charAt(Math.floor(b) % letters.length);
+  if (printed === read) return 0;
+  return LOOK_ALIKES.has(printed + read) || LOOK_ALIKES.has(read + printed) ? LOOK_ALIKE_COST : LETTER_COST;
+}
+
+/** Recognizers mostly get just one letter of a syllable wrong, as in 충 for 총. */
 function misreadCost(printed: number, read: number): number {
+  if (!isSyllable(read)) return 1;
   const a = printed - FIRST_SYLLABLE;
   const b = read - FIRST_SYLLABLE;
-  const openA = Math.floor(a / FINALS);
-  const openB = Math.floor(b / FINALS);
-  const differences =
-    Number(a % FINALS !== b % FINALS) +
-    Number(openA % VOWELS !== openB % VOWELS) +
-    Number(Math.floor(openA / VOWELS) !== Math.floor(openB / VOWELS));
-  return COST_BY_DIFFERENCES[differences] ?? 1;
+  const perVowel = FINALS.length;
+  const perInitial = perVowel * VOWELS.length;
+  const cost =
+    letterCost(INITIALS, a / perInitial, b / perInitial) +
+    letterCost(VOWELS, a / perVowel, b / perVowel) +
+    letterCost(FINALS, a, b);
+  return Math.min(cost, 1);
 }
 
 export interface Alignment {

@@ -1,0 +1,14 @@
+import type { FieldReadings, Legibility } from '../reading';
+import type { Sheet } from '../sheet';
+
+/** In pixels. Below this the strokes of a syllable run together. */
+const SMALLEST_LEGIBLE_TEXT = 16;
+
+/** A photo is worth retaking when it is the likely reason that fields are in doubt. */
+export function judgeLegibility(sheet: Sheet, fields: FieldReadings): Legibility {
+  if (sheet.rows.length === 0) return 'noText';
+  const { type, institutionName, treatmentDate, patientPaid } = fields;
+  const doubts = [type, institutionName, treatmentDate, patientPaid].filter((field) => field.doubt).length;
+  if (sheet.textHeight < SMALLEST_LEGIBLE_TEXT && doubts > 0) return 'tooSmall';
+  return sheet.quality === 'poor' && doubts > 1 ? 'blurred' : 'legible';
+}
