@@ -5,6 +5,8 @@ import english from './assets/locales/en.json';
 
 const APP_ID = 'app.medicalexpenseclaim';
 
+const { CFBundleDisplayName, ...permissionTexts } = english.ios;
+
 const config: ExpoConfig = {
   name: 'Medical Expense Claim',
   slug: 'medical-expense-claim',
@@ -16,7 +18,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { ...english.ios, CFBundleAllowMixedLocalizations: true },
+    infoPlist: { ...permissionTexts, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,

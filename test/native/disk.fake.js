@@ -60,10 +60,10 @@ const disk = {
   children: (folder) =>
     [...folders, ...contents.keys()].filter((path) => posix.dirname(path) === pathOf(folder)).map(uriOf),
 
-  read(uri) {
+  read(uri, start, end) {
     const content = contents.get(pathOf(uri));
     if (!content) throw new Error(`No such file: ${uri}`);
-    return new Uint8Array(typeof content === 'function' ? content() : content);
+    return new Uint8Array((typeof content === 'function' ? content() : content).subarray(start, end));
   },
 
   /** Plants a file and its folders. This is no step, and works on a full disk. */

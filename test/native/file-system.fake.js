@@ -43,7 +43,7 @@ class FileHandle {
 
   readBytes(length) {
     if (this.mode !== 'r') throw codedError('ERR_UNABLE_TO_READ_HANDLE');
-    const bytes = disk.read(this.file.path).slice(this.offset, this.offset + length);
+    const bytes = disk.read(this.file.path, this.offset, this.offset + length);
     this.offset += bytes.length;
     return bytes;
   }

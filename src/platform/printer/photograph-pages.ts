@@ -5,7 +5,7 @@ import { domToJpeg } from 'modern-screenshot';
 import { A4_PIXELS, A4_POINTS, onPaper } from './paper';
 
 const FONT_STYLESHEET = '/fonts/pretendard.css';
-const PHOTO = { ...A4_PIXELS, scale: 2, quality: 0.85, backgroundColor: '#fff' };
+const PHOTO = { width: A4_PIXELS.width, scale: 2, quality: 0.85, backgroundColor: '#fff' };
 const CSS_URL = /url\("?(.+?)"?\)/;
 
 async function layOut(frame: HTMLIFrameElement, html: string): Promise<Document> {
@@ -51,16 +51,23 @@ async function inlineFontsInUse(paper: Document): Promise<string> {
   return (await Promise.all(inlined)).join('\n');
 }
 
+async function addPage(pdf: PDFDocument, page: Element, fontFaces: string): Promise<void> {
+  // A section that came out too high is scaled down, so that none of it is cut off.
+  const height = Math.max(A4_PIXELS.height, page.scrollHeight);
+  const width = (A4_POINTS.width * A4_PIXELS.height) / height;
+  const photo = await pdf.embedJpg(await domToJpeg(page, { ...PHOTO, height, font: { cssText: fontFaces } }));
+  pdf
+    .addPage([A4_POINTS.width, A4_POINTS.height])
+    .drawImage(photo, { x: (A4_POINTS.width - width) / 2, width, height: A4_POINTS.height });
+}
+
 export async function photographPages(html: string): Promise<Uint8Array<ArrayBuffer>> {
   const frame = document.createElement('iframe');
   try {
     const paper = await layOut(frame, html);
-    const font = { cssText: await inlineFontsInUse(paper) };
+    const fontFaces = await inlineFontsInUse(paper);
     const pdf = await PDFDocument.create({ updateMetadata: false });
-    for (const page of paper.querySelectorAll('section.page')) {
-      const photo = await pdf.embedJpg(await domToJpeg(page, { ...PHOTO, font }));
-      pdf.addPage([A4_POINTS.width, A4_POINTS.height]).drawImage(photo, A4_POINTS);
-    }
+    for (const page of paper.querySelectorAll('section.page')) await addPage(pdf, page, fontFaces);
     return new Uint8Array(await pdf.save());
   } finally {
     frame.remove();
