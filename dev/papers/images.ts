@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import { boundsOf, toFractions, type Point, type Rect, type Size } from '@/domain/geometry';
+import type { GreyImage } from '@/domain/recognition';
 import { drawSheet, type Bitmap } from './image/draw-sheet';
 import { expose } from './image/expose';
 import { randomPose } from './image/pose';
@@ -35,7 +36,7 @@ const BLUR_MM = [0.04, 0.13] as const;
 const SHARP_MIN_BLUR = 0.3;
 
 function load({ data, width, height }: Bitmap): Sharp {
-  return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
+  return sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } }).removeAlpha();
 }
 
 function locate({ sheet, facts }: Paper, { width, height }: Size, toImage: (point: Point) => Point) {
@@ -83,6 +84,17 @@ export async function photograph(paper: Paper, options: PhotoOptions = {}): Prom
     .jpeg({ quality })
     .toBuffer();
   return { jpeg, ...locate(paper, size, pose.toPhoto) };
+}
+
+/** Stands in, under Node, for the platform's `toGrey`. */
+export async function toGrey(image: Buffer, maxPixels: number): Promise<GreyImage> {
+  const { width, height } = await sharp(image).metadata();
+  const { data, info } = await sharp(image)
+    .resize(Math.round(Math.sqrt((maxPixels * width) / height)), null, { withoutEnlargement: true })
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { width: info.width, height: info.height, pixels: data };
 }
 
 /** A clean scan in a plain typeface, in the shape that Playwright's `setFiles` takes. */

@@ -49,3 +49,9 @@ export function findText(sheet: Sheet, pattern: RegExp): TextMark[] {
 export function placesOf(sheet: Sheet, text: string): Rect[] {
   return findText(sheet, new RegExp(text.replace(/[^\p{L}\d]/gu, '\\$&'), 'g'));
 }
+
+export function contains(outer: Rect, inner: Rect): boolean {
+  return cornersOf(inner).every(
+    ({ x, y }) => x >= outer.x && y >= outer.y && x <= outer.x + outer.width && y <= outer.y + outer.height,
+  );
+}

@@ -44,11 +44,19 @@ const MEDICAL_ITEMS: Item[] = [
 ];
 const PRACTICES = {
   // Scans and ultrasound.
-  medical: { basic: MEDICAL_ITEMS, optional: ['CT 진단료', 'MRI 진단료', 'PET 진단료', '초음파 진단료'] },
+  medical: {
+    basic: MEDICAL_ITEMS,
+    optional: ['CT 진단료', 'MRI 진단료', 'PET 진단료'],
+    uninsuredItem: '초음파 진단료',
+  },
   // Crowns and braces.
-  dental: { basic: MEDICAL_ITEMS, optional: ['CT 진단료', '보철·교정료'] },
+  dental: { basic: MEDICAL_ITEMS, optional: ['CT 진단료'], uninsuredItem: '보철·교정료' },
   // Acupuncture and the like, and Korean-medicine physiotherapy.
-  herbal: { basic: ['시술 및 처치료', '검사료', '치료재료대'], optional: ['한방물리요법료'] },
+  herbal: {
+    basic: ['시술 및 처치료', '검사료', '치료재료대'],
+    optional: [],
+    uninsuredItem: '한방물리요법료',
+  },
 };
 const COMMON_ITEMS = ['처치 및 수술료', '시술 및 처치료', '검사료', '영상진단료', '치료재료대'];
 const HERBAL_MEDICINE = '한약(첩약)';
@@ -80,7 +88,7 @@ function spreadOver(rows: readonly string[], copay: number, insurerRatio: number
 export function makeBill(facts: Facts, practice: Practice, random: Random): Bill {
   const care = facts.patientPaid - extrasCost(facts);
   if (care < 0) throw new RangeError('The extras cost more than patientPaid.');
-  const { basic, optional } = PRACTICES[practice];
+  const { basic, optional, uninsuredItem } = PRACTICES[practice];
   const certificates = random.pick(CERTIFICATE_FEES);
   const uninsured = random.chance() ? random.whole(0, care * 0.7, 1000) : 0;
   const roundedOff = random.chance(0.4) ? random.whole(1, facts.patientPaid % 100 ? 9 : 99) : 0;
@@ -93,7 +101,7 @@ export function makeBill(facts: Facts, practice: Practice, random: Random): Bill
     ),
   ];
   const uninsuredRows = Object.entries({
-    [random.pick(optional)]: uninsured,
+    [uninsuredItem]: uninsured,
     '입원료 1인실': facts.upgradedRoom,
     [HERBAL_MEDICINE]: facts.herbal,
     [VACCINATION]: facts.vaccination,
@@ -109,6 +117,7 @@ export function makeBill(facts: Facts, practice: Practice, random: Random): Bill
     basic: [...FIRST_ITEMS, ...basic],
     optional: [
       ...optional,
+      uninsuredItem,
       ...(practice === 'herbal' || facts.herbal ? [HERBAL_MEDICINE] : []),
       ...(random.chance(0.3) || facts.vaccination ? [VACCINATION] : []),
       certificates,

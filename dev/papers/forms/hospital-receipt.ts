@@ -48,10 +48,11 @@ function patientRows(facts: Facts, practice: Practice, random: Random): Block {
   const spell = dateSpeller(random);
   const [first, last] = [spell(facts.treatmentDate), spell(lastDayOf(facts))];
   const period = random.pick([
-    facts.stay ? `${first}~${last}(${facts.stay.days}일)` : first,
+    facts.stay ? `${first}~${last}` : first,
     `${first} ~ ${last}`,
     `${first} 부터 ${last} 까지`,
   ]);
+  const dayCount = facts.stay && random.chance() ? `(${facts.stay.days}일)` : '';
   const chartNumber = facts.idNumber ?? random.digits('000#####');
   const ward = facts.stay ? random.digits('70#호') : '';
   return down(
@@ -59,7 +60,7 @@ function patientRows(facts: Facts, practice: Practice, random: Random): Block {
       [1, 1, 2, 1.2],
       [
         ['환자등록번호', '환자 성명', '진료기간', '야간(공휴일)진료'],
-        [chartNumber, facts.patientName, period, '[  ]야간 [  ]공휴일'],
+        [chartNumber, facts.patientName, period + dayCount, '[  ]야간 [  ]공휴일'],
       ],
     ),
     table(

@@ -52,7 +52,10 @@ function receiptPanel(facts: Facts, { banner, overprint }: Press, random: Random
         ['사업자등록번호', cell(facts.businessNumber)],
         ['사업장소재지', cell(address(random))],
         ['상      호', cell(name)],
-        ['성      명', layers(left(cell(personName(random))), shifted(9, 0, square('seal', name, 10)))],
+        [
+          '성      명',
+          layers(left(cell(personName(random))), shifted(random.between(9, 17), 0, square('seal', name, 10))),
+        ],
         ['발  행  일', cell(facts.paymentDate)],
       ],
     ),

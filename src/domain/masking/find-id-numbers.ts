@@ -31,9 +31,10 @@ function pairHalves(frames: readonly BoxFrame[]): Run[] {
   const follows = (first: BoxFrame, second: BoxFrame) => {
     const { x, y } = first.fromPage(second.start);
     const lines = y / first.height;
-    return Math.abs(lines) < 0.5
-      ? x > 0 && x < first.length + NEXT_CELL * first.height
-      : lines > 0 && lines < NEXT_LINE && x < first.length && x + second.length > 0;
+    if (Math.abs(lines) < 0.5) return x > 0 && x < first.length + NEXT_CELL * first.height;
+    const isNextLine = lines > 0 && lines < NEXT_LINE && x < first.length && x + second.length > 0;
+    // A line breaks at the dash. Without one, these are two amounts in a column.
+    return isNextLine && /\D/.test(first.text.slice(-1) + second.text.charAt(0));
   };
   return frames
     .filter(({ text }) => ENDS_IN_FIRST_HALF.test(text))

@@ -31,7 +31,7 @@ const DIGITS = `0-9${Object.keys(LOOK_ALIKES).join('')}`;
 const DIGIT = `[${DIGITS}]`;
 const ANY_DIGIT = new RegExp(DIGIT, 'g');
 const GAP = '\\s{0,3}';
-const DASH = '\\s{0,12}-{1,2}\\s{0,12}';
+const DASH = '\\s{0,12}-(?: ?-)?\\s{0,12}';
 const spaced = (symbol: string, count: number) => `${symbol}(?:${GAP}${symbol}){${count - 1}}`;
 const BIRTH = `(${spaced(DIGIT, 6)})`;
 /** More digits here make it an account, a card number or an amount. */

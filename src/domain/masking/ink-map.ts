@@ -1,13 +1,11 @@
 import type { Size } from '../geometry';
 import type { GreyImage } from '../recognition';
 
-/** The side of a tile, in pixels. */
-export const TILE = 4;
 /** The side, in tiles, of the blocks in which the paper's own brightness is taken. */
 const BLOCK = 6;
 
 /** The mean over a rectangle of tiles. */
-type Mean = (x: number, y: number, width: number, height: number) => number;
+export type Mean = (x: number, y: number, width: number, height: number) => number;
 
 /** A page in tiles. Its measures are shares of the paper's brightness nearby, so shadows don't move them. */
 export interface InkMap extends Size {
@@ -37,17 +35,17 @@ function meansOf({ width, height }: Size, valueAt: (x: number, y: number) => num
   };
 }
 
-function sumTiles({ pixels, width }: GreyImage, tiles: Size) {
-  const light = new Uint16Array(tiles.width * tiles.height);
-  const across = new Uint16Array(light.length);
-  const down = new Uint16Array(light.length);
+function sumTiles({ pixels, width }: GreyImage, tiles: Size, side: number) {
+  const light = new Uint32Array(tiles.width * tiles.height);
+  const across = new Uint32Array(light.length);
+  const down = new Uint32Array(light.length);
   for (let tile = 0; tile < light.length; tile++) {
-    const corner = (Math.floor(tile / tiles.width) * width + (tile % tiles.width)) * TILE;
+    const corner = (Math.floor(tile / tiles.width) * width + (tile % tiles.width)) * side;
     let lightSum = 0;
     let acrossSum = 0;
     let downSum = 0;
-    for (let row = corner; row < corner + TILE * width; row += width) {
-      for (let at = row; at < row + TILE; at++) {
+    for (let row = corner; row < corner + side * width; row += width) {
+      for (let at = row; at < row + side; at++) {
         const pixel = pixels[at] ?? 0;
         lightSum += pixel;
         acrossSum += Math.abs(pixel - (pixels[at + 1] ?? pixel));
@@ -62,11 +60,11 @@ function sumTiles({ pixels, width }: GreyImage, tiles: Size) {
 }
 
 /** Takes the brightest tile in a block and the eight around it for bare paper. */
-function paperLight(light: Uint16Array, tiles: Size): (x: number, y: number) => number {
+function paperLight(light: Uint32Array, tiles: Size): (x: number, y: number) => number {
   // A spare column keeps the two ends of a row from being neighbours.
   const stride = Math.ceil(tiles.width / BLOCK) + 1;
   const blockAt = (x: number, y: number) => Math.floor(y / BLOCK) * stride + Math.floor(x / BLOCK);
-  const brightest = new Uint16Array(stride * Math.ceil(tiles.height / BLOCK));
+  const brightest = new Uint32Array(stride * Math.ceil(tiles.height / BLOCK));
   light.forEach((value, tile) => {
     const block = blockAt(tile % tiles.width, tile / tiles.width);
     if (value > (brightest[block] ?? 0)) brightest[block] = value;
@@ -78,11 +76,12 @@ function paperLight(light: Uint16Array, tiles: Size): (x: number, y: number) => 
   return (x, y) => paper[blockAt(x, y)] ?? 1;
 }
 
-export function measureInk(grey: GreyImage): InkMap {
-  const tiles = { width: Math.floor(grey.width / TILE), height: Math.floor(grey.height / TILE) };
-  const { light, across, down } = sumTiles(grey, tiles);
+/** Cuts the page into tiles of `side` pixels. */
+export function measureInk(grey: GreyImage, side: number): InkMap {
+  const tiles = { width: Math.floor(grey.width / side), height: Math.floor(grey.height / side) };
+  const { light, across, down } = sumTiles(grey, tiles, side);
   const paperAt = paperLight(light, tiles);
-  const share = (sums: Uint16Array, x: number, y: number) => (sums[y * tiles.width + x] ?? 0) / paperAt(x, y);
+  const share = (sums: Uint32Array, x: number, y: number) => (sums[y * tiles.width + x] ?? 0) / paperAt(x, y);
   return {
     ...tiles,
     ink: meansOf(tiles, (x, y) => 1 - share(light, x, y)),

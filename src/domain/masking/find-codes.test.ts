@@ -1,0 +1,42 @@
+import sharp from 'sharp';
+import { photograph, scan, toGrey } from '../../../dev/papers/images';
+import { makePaper } from '../../../dev/papers/paper';
+import { contains } from '../../../dev/papers/sheet';
+import { CODE_SEARCH_PIXELS, findCodes } from './find-codes';
+
+const codesIn = async (jpeg) => findCodes(await toGrey(jpeg, CODE_SEARCH_PIXELS));
+
+function expectOutlined(regions, code) {
+  expect(regions).toEqual([expect.objectContaining({ kind: 'code', dismissed: false })]);
+  expect(contains(regions[0], code)).toBe(true);
+  expect(regions[0].width).toBeLessThan(1.7 * code.width);
+}
+
+test.each([2, 11])(
+  'outlines the code, and not the seal, of badly photographed prescription %i',
+  async (seed) => {
+    const { jpeg, codes } = await photograph(makePaper('prescription', { seed }), { longSide: 1200 });
+    expectOutlined(await codesIn(jpeg), codes[0]);
+  },
+);
+
+test('outlines a faded code', async () => {
+  const { jpeg, codes } = await scan(makePaper('prescription'), { longSide: 1400 });
+  expectOutlined(await codesIn(await sharp(jpeg).linear(0.55, 115).toBuffer()), codes[0]);
+});
+
+test.each([14, 35, 90])('outlines a coarse code of %i mm', async (side) => {
+  const paper = makePaper('prescription');
+  const marks = [{ kind: 'code', text: '900101-1234567 J069', x: 60, y: 90, width: side, height: side }];
+  const { jpeg, codes } = await scan({ ...paper, sheet: { ...paper.sheet, marks } }, { longSide: 1450 });
+  expectOutlined(await codesIn(jpeg), codes[0]);
+});
+
+test.each(['hospital', 'medicineBag'])('takes no text, rule or shadow on a %s for a code', async (kind) => {
+  const { jpeg } = await photograph(makePaper(kind), { longSide: 1200 });
+  expect(await codesIn(jpeg)).toEqual([]);
+});
+
+test.each([0, 1, 300])('finds nothing in a black image of %i pixels a side', (side) => {
+  expect(findCodes({ width: side, height: side, pixels: new Uint8Array(side * side) })).toEqual([]);
+});
