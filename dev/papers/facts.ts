@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { addDays, type IsoDate } from '@/domain/dates';
+import { businessCheckDigit } from '@/domain/reading/fields/marks';
 import type { Random } from './random';
 import { TYPEFACE_NAMES, type TypefaceName } from './typefaces';
 
@@ -85,6 +86,11 @@ export function phoneNumber(random: Random): string {
   return random.digits(random.pick(['02-000-####', '031-000-####', '02-0000-####']));
 }
 
+function businessNumber(random: Random): string {
+  const start = random.digits(`${random.whole(1, 8)}##-9#-####`);
+  return start + businessCheckDigit(start.replaceAll('-', ''));
+}
+
 export function idNumber(random: Random): string {
   const birth = addDays('1935-01-01', random.whole(0, 88 * 365));
   const foreigner = random.chance(0.1) ? 4 : 0;
@@ -116,7 +122,7 @@ export function makeFacts(issuer: Issuer, fixed: Partial<Facts>, random: Random)
     paymentDate: addDays(treatmentDate, nights),
     patientPaid: care + extrasCost(fixed) + discount,
     receiptNumber: random.digits(dayjs(treatmentDate).format(random.pick(RECEIPT_NUMBERS))),
-    businessNumber: random.digits(`${random.whole(1, 8)}##-9#-#####`),
+    businessNumber: businessNumber(random),
     idNumber: null,
     typeface: random.pick(TYPEFACE_NAMES),
     ...fixed,

@@ -5,7 +5,7 @@ const VISIT = { patientName: '김하늘', treatmentDate: '2025-03-10', typeface:
 const CLINIC = {
   ...VISIT,
   institutionName: '새봄내과의원',
-  businessNumber: '123-90-45678',
+  businessNumber: '123-90-45674',
   patientPaid: 45_300,
 };
 

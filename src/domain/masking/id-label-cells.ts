@@ -29,8 +29,8 @@ const NUMBER_LENGTH = 9;
 const MAX_STEP = 0.9;
 /** The direction of a short label is known only this well, as a slope. */
 const SLOPE_ERROR = 0.03;
-/** Fewer digits than this under a label are some other row's. */
-const MIN_DIGITS_BELOW = 5;
+/** Fewer digits than this under a label are another row's, such as the diagnosis code. */
+const MIN_DIGITS_BELOW = 7;
 
 /** The last piece of each label: what its value is placed by. */
 function findLabelEnds(run: Run): Piece[] {

@@ -24,7 +24,7 @@ const LOOK_ALIKES: Record<string, string> = {
   B: '8',
 };
 const DASHES = /[\u00ad\u2010-\u2015−﹣－─ㅡ一ー_]/g;
-const MASKS = /[＊∗✱※★☆●○◯•∙·ㆍ…■□▪◆#×xX]/g;
+const MASKS = /[＊∗✱※★☆●○◯•∙·ㆍ…■□▪◆#+×xX]/g;
 const FULL_WIDTH_DIGITS = /[０-９]/g;
 
 const DIGITS = `0-9${Object.keys(LOOK_ALIKES).join('')}`;
