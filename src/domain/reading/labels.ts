@@ -2,8 +2,8 @@
  * The words that Korean medical papers print. Vendors redraw the official forms, so most labels have several
  * spellings, each written without its own spaces. To teach the reader another, add it here.
  */
-export const LABELS = {
-  // Titles
+
+export const TITLES = {
   /** "Medical bill and receipt" */
   hospitalTitle: '진료비계산서 진료비영수증',
   /** "Medicine bill and receipt" */
@@ -20,8 +20,9 @@ export const LABELS = {
   slipTitle: '매출전표 신용승인 카드영수증 카드전표',
   /** Diagnosis, opinion, and confirmations of treatment, of a stay and of visits */
   letterTitle: '진단서 소견서 진료확인서 입퇴원확인서 통원확인서',
+};
 
-  // Money
+export const MONEY = {
   /** "Total cost of treatment", the insurer's share included */
   totalCost: '진료비총액 총진료비 진료비합계',
   /** "Total cost of medicine" */
@@ -37,7 +38,8 @@ export const LABELS = {
   /** "Above the yearly ceiling", which the insurer takes over */
   overCeiling: '상한액초과금 상한초과금',
   /** "Already paid" */
-  alreadyPaid: '이미납부한금액 이미납부한 이미납부 이미 기납부금액 기납부액 기수납액 중간납부액',
+  alreadyPaid:
+    '이미납부한금액 이미납부한 이미납부 이미 기납부금액 기납부액 기수납액 중간납부액 선납금 선수금',
   /** "To be paid" */
   due: '납부할금액 납부할 수납할금액 청구금액',
   /** "Paid", "received", "to receive", "settled" */
@@ -52,8 +54,10 @@ export const LABELS = {
   discount: '감액 감면 감면액 감면금액 할인 할인액 할인금액 할인된금액 공제액 공제금액 지원금',
   /** "Rounded off" */
   rounding: '절사 절사액 절사금액 끝수처리 단수차액',
+};
 
-  // Rows of a hospital receipt's grid
+/** Rows of a hospital receipt's grid. */
+const ITEMS = {
   /** Single room, room surcharge, superior room */
   privateRoom: '병실차액 상급병실료 상급병실 병실료차액',
   /** "-bed room", after a number of beds */
@@ -64,8 +68,9 @@ export const LABELS = {
   gridRow: `진찰료 입원료 식대 행위료 약품비 주사료 마취료 처치및수술료 시술및처치료 검사료 영상진단료
     방사선치료료 치료재료대 재활및물리치료료 한방물리요법료 정신요법료 혈액성분제제료 초음파진단료
     진단료 보철교정료 정액수가 포괄수가 기타 인실이상`,
+};
 
-  // Dates
+export const DATES = {
   /** Period or day of treatment, day of the visit, period or day of admission */
   treatmentDate: '진료기간 진료일자 진료일 내원일 입원기간 입원일',
   /** Day of dispensing, day of the visit to the pharmacy */
@@ -80,14 +85,17 @@ export const LABELS = {
   /** The next or last visit, the end of the course, an appointment, a birthday, the form's revision */
   otherDate: `다음내방일 최근내방일 다음내원일 다음진료일 최근조제일 복약만료일 복용완료일 예약 예약일
     예약일자 예약일시 다음예약 생년월일 개정 유효기간`,
+};
 
-  // Who issued it, and to whom
+/** Who issued the paper, and to whom. */
+export const PARTIES = {
   /** Trade name, the institution's name, the merchant's name */
   issuer: '상호 상호명 명칭 요양기관명칭 요양기관명 의료기관명칭 의료기관명 가맹점명 약국명',
   /** The clinic that wrote a pharmacy's prescription */
   prescriber: '처방전발행기관 발행기관 병원정보 진료병원 처방병원 처방기관 병원명',
   /** "Kind of institution" and its tick boxes: clinic, hospital, general hospital. None is a name. */
-  institutionClass: '요양기관종류 의원급보건기관 의원급 보건기관 병원급 상급종합병원 종합전문요양기관',
+  institutionClass:
+    '요양기관종류 의원급보건기관 의원급 보건기관 병원급 상급종합병원 종합전문요양기관 한국희귀의약품센터',
   businessNumber: '사업자등록번호 사업자번호',
   address: '사업장소재지 소재지 주소 약국주소',
   telephone: '전화번호 전화 대표번호 팩스번호',
@@ -104,8 +112,10 @@ export const LABELS = {
   patientNumber: '환자등록번호 등록번호 환자번호 차트번호 주민등록번호 주민번호',
   /** "Department" */
   department: '진료과목 진료과',
+};
 
-  // Words that only tell the kinds of paper apart
+/** Words that only tell the kinds of paper apart. */
+const CUES = {
   /** "Calculation of the amount", "chosen doctor", "space for the institution's own use", "diagnosis group" */
   hospitalWord: '금액산정내용 금액산정내역 선택진료신청 선택진료료 임의활용공간 질병군',
   /** "How to take the medicine", "days of medication" */
@@ -121,7 +131,15 @@ export const LABELS = {
   slipWord: '가맹점번호 승인번호 카드번호 할부 할부기간 일시불 매입사',
   /** Name of the disease, clinical estimate, final diagnosis, day of onset, purpose */
   letterWord: '병명 임상적추정 최종진단 발병일 용도',
+};
 
+export const LABELS = {
+  ...TITLES,
+  ...MONEY,
+  ...ITEMS,
+  ...DATES,
+  ...PARTIES,
+  ...CUES,
   /** Words that mean nothing to the reader, listed so that they aren't taken for a label that they resemble */
   lookAlike: `환자구분 일부본인부담 현금승인번호 신분확인번호 원외처방전 의료기관 요양기관 조제기관 조제료
     조제약 조제일수 진료일수 입원일수 소득공제 조정금액 사용금액 금액 총액 확인 야간 공휴일
@@ -129,3 +147,7 @@ export const LABELS = {
 };
 
 export type LabelName = keyof typeof LABELS;
+
+export function namesOf(group: Partial<typeof LABELS>): LabelName[] {
+  return Object.keys(group) as LabelName[];
+}

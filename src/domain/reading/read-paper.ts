@@ -40,7 +40,7 @@ export function readPaper(page: RecognizedPage, { today, excludedWords }: Readin
     receiptNumber: readReceiptNumber(sheet),
     patientName: readPatientName(sheet),
     bill: form === 'hospitalReceipt' ? readBillKind(sheet) : undefined,
-    lastDay: dates.treatment.doubt ? undefined : dates.lastDay?.value,
+    lastDay: dates.lastDay?.value,
     alreadyPaid: money.alreadyPaid,
   };
   return {

@@ -15,13 +15,17 @@ import { adjoins, isInSentence, standsAlone } from './text/prose';
 export type Label = Word<LabelName>;
 export type { Amount };
 
-/** A straightened page with everything on it that the fields are read from. Its lists run from the top. */
-export interface Sheet {
-  rows: readonly Row[];
+interface Content {
   labels: readonly Label[];
   amounts: readonly Amount[];
+  zeros: readonly Spot[];
   dates: readonly Printed<IsoDate>[];
   cells: readonly Cell[];
+}
+
+/** A straightened page with everything on it that the fields are read from. Its lists run from the top. */
+export interface Sheet extends Content {
+  rows: readonly Row[];
   /** The usual height of a box, in pixels. */
   textHeight: number;
   /** How well the page was recognized, judged by its labels, whose right spelling is known. */
@@ -33,7 +37,10 @@ export interface Sheet {
 const VOCABULARY = vocabularyOf(LABELS);
 
 /** Two-syllable labels that are so common that a near miss is more likely one of them than another word. */
-const ON_EVERY_FORM = new Set<LabelName>(['issuer', 'sum', 'paymentMethod']);
+const ON_EVERY_FORM = new Set<LabelName>(['issuer', 'sum', 'paymentMethod', 'otherDate']);
+
+/** Smaller numbers are counts, or the form's circled numbers. */
+const LEAST_AMOUNT = 100;
 
 /** No form prints one label more often. The limit keeps the work linear on a page that is no form. */
 const MAX_REPEATS = 12;
@@ -46,20 +53,17 @@ export function sheetOf(page: RecognizedPage, today: IsoDate): Sheet {
   const { lines, textHeight, locate } = straighten(page);
   const rows = lines.map(toRow);
   const contents = rows.map(contentOf);
-  const labels = sortBy(
-    contents.flatMap((content) => content.labels),
-    (label) => label.y,
-  );
+  const all = <Item extends Spot>(pick: (content: Content) => readonly Item[]) =>
+    sortBy(contents.flatMap(pick), (item) => item.y);
+  const labels = all((content) => content.labels);
   const byName = groupBy(labels, (label) => label.value);
   return {
     rows,
     labels,
-    amounts: sortBy(
-      contents.flatMap((content) => content.amounts),
-      (amount) => amount.y,
-    ),
-    dates: findDates(rows).filter((date) => date.value <= today),
-    cells: contents.flatMap((content) => content.cells),
+    amounts: all((content) => content.amounts),
+    zeros: all((content) => content.zeros),
+    dates: all((content) => content.dates).filter((date) => date.value <= today),
+    cells: all((content) => content.cells),
     textHeight,
     quality: qualityOf(labels),
     labelsFor: (...names) => names.flatMap((name) => byName.get(name)?.slice(0, MAX_REPEATS) ?? []),
@@ -67,16 +71,22 @@ export function sheetOf(page: RecognizedPage, today: IsoDate): Sheet {
   };
 }
 
-function contentOf(row: Row): Pick<Sheet, 'labels' | 'amounts' | 'cells'> {
+function contentOf(row: Row): Content {
   const words = findWords(row, VOCABULARY).filter(isWholeWord);
+  const dates = findDates([row]);
   const numbers = findAmounts([row]);
-  const labels = words.filter(
-    (word) => !isInSentence(word) || numbers.some((number) => adjoins(word, number)),
+  const sums = numbers.filter(
+    ({ value, start }) =>
+      value >= LEAST_AMOUNT && !dates.some((date) => start >= date.start && start < date.end),
   );
-  const amounts = numbers.filter(
-    (number) => number.value === 0 || !isInSentence(number) || labels.some((label) => adjoins(label, number)),
-  );
-  return { labels, amounts, cells: cellsOf(row, labels) };
+  const labels = words.filter((word) => !isInSentence(word) || sums.some((sum) => adjoins(word, sum)));
+  return {
+    labels,
+    amounts: sums.filter((sum) => !isInSentence(sum) || labels.some((label) => adjoins(label, sum))),
+    zeros: numbers.filter((number) => number.value === 0),
+    dates,
+    cells: cellsOf(row, labels),
+  };
 }
 
 /** Two syllables turn up inside many longer words, and are one letter away from many others. */

@@ -1,6 +1,6 @@
-import { sortBy } from '../../collections';
+import { groupBy, sortBy } from '../../collections';
 import { daysBetween, type IsoDate } from '../../dates';
-import type { LabelName } from '../labels';
+import { DATES, namesOf, type LabelName } from '../labels';
 import { distanceBelow, distanceBeside, nearest } from '../layout/neighbours';
 import type { Printed } from '../layout/rows';
 import { gapBetween, isRightOf, linesApart, type Spot } from '../layout/spot';
@@ -22,16 +22,8 @@ export interface PaperDates {
   lastDay?: Printed<IsoDate>;
 }
 
-const DATE_LABELS: LabelName[] = [
-  'treatmentDate',
-  'dispensingDate',
-  'issueNumber',
-  'paymentDate',
-  'printDate',
-  'otherDate',
-  'receiptNumber',
-  'patientNumber',
-];
+const DATE_LABELS: LabelName[] = [...namesOf(DATES), 'receiptNumber', 'patientNumber'];
+const DECOYS: LabelName[] = ['otherDate', 'patientNumber'];
 
 /** The labels of the day of treatment, best first. */
 const TREATMENT_LABELS: Partial<Record<Form, LabelName[]>> = {
@@ -55,17 +47,19 @@ export function readDates(sheet: Sheet, form: Form): PaperDates {
   return { treatment, payment: readPaymentDate(sheet, form, dates, treatment, lastDay), lastDay };
 }
 
+/** Each label takes its nearest date, and each date the nearest label that took it. Decoys are dropped. */
 function labelDates(sheet: Sheet, dates: readonly Printed<IsoDate>[]): PaperDate[] {
-  const labels = sheet.labelsFor(...DATE_LABELS);
+  const distance = (label: Spot, date: Spot) =>
+    Math.min(distanceBeside(label, date), distanceBelow(label, date));
+  const claims = groupBy(sheet.labelsFor(...DATE_LABELS), (label) =>
+    nearest(dates, (date) => distance(label, date)),
+  );
   return dates
     .map((date) => ({
       ...date,
-      label: nearest(labels, (label) => Math.min(distanceBeside(label, date), distanceBelow(label, date)))
-        ?.value,
+      label: nearest(claims.get(date) ?? [], (label) => distance(label, date))?.value,
     }))
-    .filter((date) =>
-      date.label ? date.label !== 'otherDate' && date.label !== 'patientNumber' : !isInSentence(date),
-    );
+    .filter((date) => (date.label ? !DECOYS.includes(date.label) : !isInSentence(date)));
 }
 
 function follows(first: Spot, next: Spot): boolean {

@@ -1,7 +1,7 @@
 import { gapBetween, isRightOf, linesApart, linesBelow, type Spot } from './spot';
 
 /** In heights of the text. Values printed over a ready-made form drift by more than a line. */
-const BESIDE = { lines: 1.3, gap: 12 };
+const BESIDE = { lines: 1.3, gap: 18 };
 const BELOW = { lines: 3, gap: 3 };
 /** A gap of this many heights counts as much as being one line off. */
 const GAP_PER_LINE = 8;

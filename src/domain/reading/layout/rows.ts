@@ -33,6 +33,7 @@ const SURE_CONFIDENCE = 0.8;
 /** In heights of the text. */
 const SAME_LINE = 0.45;
 const CELL_GAP = 1.2;
+const LETTER_SPACING = 3;
 /** A step up or down counts this many times as much as a gap, in choosing which line a box carries on. */
 const STEP_COST = 8;
 /** Digits, Latin letters and spaces, against a Hangul syllable. */
@@ -78,16 +79,29 @@ function carriesOn(end: Spot, box: Spot): boolean {
 
 export function toRow(line: readonly LevelBox[]): Row {
   const row: Row = { text: '', pieces: [] };
-  line.forEach(({ strip, left, right, y, height }, index) => {
-    const previous = line[index - 1];
-    if (previous)
-      row.text += left - previous.right > CELL_GAP * Math.max(height, previous.height) ? '\t' : ' ';
-    const text = strip.source.text.normalize('NFC').trim();
-    const isDoubtful = (strip.source.confidence ?? 1) < SURE_CONFIDENCE;
-    row.pieces.push({ text, start: row.text.length, isDoubtful, left, right, y, height });
-    row.text += text;
-  });
+  let previous: Piece | undefined;
+  for (const { strip, left, right, y, height } of line) {
+    const { text, confidence = 1 } = strip.source;
+    const piece = {
+      text: text.normalize('NFC').trim(),
+      start: 0,
+      isDoubtful: confidence < SURE_CONFIDENCE,
+      left,
+      right,
+      y,
+      height,
+    };
+    if (previous) row.text += isSameCell(previous, piece) ? ' ' : '\t';
+    piece.start = row.text.length;
+    row.text += piece.text;
+    row.pieces.push((previous = piece));
+  }
   return row;
+}
+
+function isSameCell(a: Piece, b: Piece): boolean {
+  const gap = (b.left - a.right) / Math.max(a.height, b.height);
+  return gap < CELL_GAP || (gap < LETTER_SPACING && /^[가-힣]{2}$/.test(a.text + b.text));
 }
 
 /** Text that has no place on a page, as a row. */

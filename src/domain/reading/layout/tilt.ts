@@ -13,6 +13,7 @@ const MAX_TILT = 10 * DEGREE;
 const TILT_STEP = DEGREE / 4;
 /** How much better than no tilt another angle must line the boxes up, since a few always line up by chance. */
 const CLEAR_GAIN = 1.15;
+const FEW_BOXES = 60;
 
 export function median<T>(
   items: readonly T[],
@@ -57,11 +58,14 @@ function toStrip(source: TextBox): Strip {
 /** Upright frames have no angle of their own, so this finds the one that puts most of them on shared lines. */
 function tiltOfFrames(frames: readonly Strip[]): number {
   const band = median(frames, (frame) => frame.height) / 4;
-  const alignment = (angle: number) => {
-    const slope = Math.tan(angle);
-    const lines = groupBy(frames, ({ x, y }) => Math.round((y - x * slope) / band));
-    return sumBy(lines, ([at, line]) => line.length * (line.length + (lines.get(at + 1)?.length ?? 0)));
+  const sharing = (positionOf: (frame: Strip) => number) => {
+    const bands = groupBy(frames, (frame) => Math.round(positionOf(frame) / band));
+    return sumBy(bands, ([at, { length }]) => length * (length + (bands.get(at + 1)?.length ?? 0)));
   };
+  // A short slip has few boxes side by side, but their left edges are in line.
+  const alignment = (angle: number) =>
+    sharing(({ x, y }) => y - x * angle) +
+    (frames.length < FEW_BOXES ? sharing(({ x, y, width }) => x - width / 2 + y * angle) : 0);
   // Text cannot be steeper than its frame's diagonal.
   const steepest = frames.reduce((least, frame) => Math.min(least, frame.height / frame.width), MAX_TILT);
   const angles = [0];

@@ -1,8 +1,9 @@
 import type { Part } from '../../model/document';
 import { distinct } from '../fields/verdict';
 import type { Amount, Sheet } from '../sheet';
-import { sumOf } from './grid';
-import { amountBeside, amountsFor, columnUnder, isRoundedFrom } from './pairing';
+import { columnUnder } from './columns';
+import { amountBeside, amountsFor } from './pairing';
+import { roundingsOf, sumOf } from './sums';
 
 /** What lies between the patient's total and the money that changed hands. */
 export interface Deductions {
@@ -12,41 +13,50 @@ export interface Deductions {
   notPaid: Part[];
 }
 
+interface Discount extends Amount {
+  item: string;
+}
+
 /**
  * Some papers take a discount off before the patient's total and some after it, so a deduction counts only
  * where the total less the deductions is printed as the money due or paid.
  */
-export function readDeductions(sheet: Sheet, total: Amount): Deductions {
+export function readDeductions(sheet: Sheet, total: Amount, isTotalSure: boolean): Deductions {
+  const column = columnUnder(sheet, total);
   const [earlier] = amountsFor(sheet, 'alreadyPaid');
-  const discounts = distinct(
-    sheet.labelsFor('discount').flatMap((label) => {
-      const amount = amountBeside(sheet, label, 10);
-      return amount ? [{ ...amount, item: label.spelling }] : [];
-    }),
-  );
-  const settled = amountsFor(sheet, 'due', 'received', 'sum', 'paymentMethod').filter((amount) =>
-    columnUnder(sheet, total).includes(amount),
-  );
-  const printed = settled.map((amount) => amount.value);
+  const discounts = discountsOf(sheet, column);
+  const printed = column.filter((amount) => amount !== earlier).map((amount) => amount.value);
 
   for (const taken of [discounts, ...discounts.map((discount) => [discount]), []]) {
-    for (const alreadyPaid of earlier ? [earlier.value, 0] : [0]) {
-      const rest = total.value - alreadyPaid - sumOf(taken);
-      const paid = paidOf(rest, printed);
-      if (paid === undefined) continue;
-      const parts = [...taken.map(({ value, item }) => notPaid(value, item)), notPaid(rest - paid, '')];
-      return { alreadyPaid: alreadyPaid || undefined, notPaid: parts.filter((part) => part.amount > 0) };
+    for (const alreadyPaid of [earlier?.value, undefined]) {
+      const rest = total.value - (alreadyPaid ?? 0) - sumOf(taken);
+      // A misread last digit looks just like rounding, so both ends of it must be certain.
+      const paid = roundingsOf(rest).find(
+        (value) => isTotalSure && value < rest && printed.indexOf(value) < printed.lastIndexOf(value),
+      );
+      if (paid === undefined && !printed.includes(rest) && !(alreadyPaid && rest === 0)) continue;
+      const parts = taken.map(({ value, item }) => notPaid(value, item));
+      return { alreadyPaid, notPaid: paid === undefined ? parts : [...parts, notPaid(rest - paid, '')] };
     }
   }
   return { notPaid: [] };
 }
 
-/** A rounded amount must be printed twice, since a misread last digit looks just the same. */
-function paidOf(rest: number, printed: readonly number[]): number | undefined {
-  const rounded = printed.find(
-    (value, index) => value < rest && isRoundedFrom(rest, value) && printed.includes(value, index + 1),
-  );
-  return rounded ?? (rest === 0 || printed.includes(rest) ? rest : undefined);
+function discountsOf(sheet: Sheet, column: readonly Amount[]): Discount[] {
+  const named = sheet.labelsFor('discount', 'rounding').flatMap((label) => {
+    const amount = amountBeside(sheet, label);
+    return amount ? [{ ...amount, item: label.spelling }] : [];
+  });
+  if (named.length > 0) return distinct(named);
+
+  // Vendors have many words for it. Whatever else stands above the money due, and wasn't paid before, is one.
+  const [due] = amountsFor(sheet, 'due');
+  if (!due || sheet.labelsFor('alreadyPaid').length === 0) return [];
+  const explained = amountsFor(sheet, 'alreadyPaid', 'unpaid', 'received', 'overCeiling');
+  return column
+    .filter((amount) => amount.y < due.y && !explained.includes(amount))
+    .slice(0, 1)
+    .map((amount) => ({ ...amount, item: '' }));
 }
 
 function notPaid(amount: number, item: string): Part {

@@ -2,7 +2,6 @@ import { sortBy } from '../../collections';
 import type { Verdict } from '../fields/verdict';
 import type { Doubt } from '../reading';
 import type { Amount, Sheet } from '../sheet';
-import { LEAST_AMOUNT } from './pairing';
 
 /** Why an amount may be the patient's total. */
 export interface Evidence {
@@ -36,9 +35,8 @@ export function weighEvidence(sheet: Sheet, evidence: readonly Evidence[]): Verd
 
 /** Amounts with a thousands separator come first: a bare number may be a code. */
 export function largestFirst(sheet: Sheet): Amount[] {
-  const amounts = sheet.amounts.filter((amount) => amount.value >= LEAST_AMOUNT);
   return sortBy(
-    amounts,
+    sheet.amounts,
     (amount) => Number(!amount.isGrouped),
     (amount) => -amount.value,
   );

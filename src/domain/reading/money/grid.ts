@@ -1,77 +1,75 @@
-import { sortBy, sumBy } from '../../collections';
+import { sortBy } from '../../collections';
 import { isRightOf, linesApart } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
-import { LEAST_AMOUNT } from './pairing';
+import { MAX_ROUNDING, startAddingUpTo, sumOf } from './sums';
 
-/**
- * A hospital receipt's table of costs. Its columns are the patient's co-payment, the insurer's share, and
- * then two or three kinds of cost that the patient bears alone.
- */
+/** One row of a hospital receipt's table of costs, by who bears them. */
+export interface GridRow {
+  /** Its leftmost amount, which gives the row's place. */
+  first: Amount;
+  copayment: number;
+  insurerShare: number;
+  /** The two or three kinds of cost that the patient bears alone. */
+  uninsured: number;
+}
+
 export interface Grid {
-  /** The amounts of each row that has any, from the left. */
-  lines: Amount[][];
-  /** The last row, which sums each column. Empty where it wasn't read. */
-  totals: Amount[];
+  /** The items that have an amount. */
+  items: GridRow[];
+  /** The last row, which sums each column. */
+  totals?: GridRow;
   /** Whether that row adds up to the total cost, which shows that both were read right. */
   addsUp: boolean;
-  /** The insurer's cell of that row. */
-  insurerShare?: Amount;
-  /** Where the two insured columns end, in pixels from the left. */
-  insuredEdge: number;
 }
 
-/** Papers round their totals down by up to this much. */
-export const MAX_ROUNDING = 99;
+type Line = [Amount, ...Amount[]];
 
-export function sumOf(amounts: readonly Amount[]): number {
-  return sumBy(amounts, (amount) => amount.value);
-}
+/** In heights of the text. The last row is taller than the others. */
+export const SAME_ROW = 0.45;
+const SAME_LAST_ROW = 0.7;
 
 export function readGrid(sheet: Sheet, amounts: readonly Amount[], cost: Amount | undefined): Grid {
-  const lines = linesOf(amounts.filter((amount) => amount.value >= LEAST_AMOUNT)).map(withoutSubtotal);
-  const proven = cost && lines.flatMap((line) => startAddingUpTo(line, cost.value)).pop();
+  const lines = linesOf(amounts);
   const labels = sheet.labelsFor('sum');
-  const labelled = lines.filter(
-    ([first]) => first && labels.some((label) => isRightOf(label, first) && linesApart(label, first) < 0.7),
+  const proven = lines.filter((line) => cost && startAddingUpTo(line, cost.value, MAX_ROUNDING)).pop();
+  const last =
+    proven ??
+    lines
+      .filter(([first]) =>
+        labels.some((label) => isRightOf(label, first) && linesApart(label, first) < SAME_LAST_ROW),
+      )
+      .pop();
+  const totals = (proven && cost && startAddingUpTo(proven, cost.value, MAX_ROUNDING)) ?? last;
+
+  // Blank cells leave no trace, so only its place tells whether an amount is in the two insured columns.
+  const [heading] = sortBy(sheet.labelsFor('insurerShare'), (label) => label.left);
+  const insuredEdge = Math.min(
+    heading ? heading.right + 2 * heading.height : Infinity,
+    last?.[1]?.right ?? (heading ? Infinity : 0),
   );
-  const totals = proven ?? labelled.pop() ?? [];
-  const insuredEdge =
-    sortBy(sheet.labelsFor('insurerShare'), (label) => label.left)[0]?.right ?? totals[1]?.right ?? 0;
-  const insurerShare = isInsured(totals, insuredEdge) ? totals[1] : undefined;
-  return { lines, totals, addsUp: proven !== undefined, insurerShare, insuredEdge };
+  const toRow = (first: Amount, cells: readonly Amount[]): GridRow => {
+    const insured = cells.slice(0, 2).filter((cell) => cell.left < insuredEdge);
+    const [copayment = 0, insurerShare = 0] = insured.length === 2 ? insured.map((cell) => cell.value) : [];
+    return { first, copayment, insurerShare, uninsured: sumOf(cells.slice(insured.length)) };
+  };
+  return {
+    items: lines.filter(([first]) => !last || first.y < last[0].y).map((line) => toRow(line[0], line)),
+    totals: last && totals && toRow(last[0], totals),
+    addsUp: proven !== undefined,
+  };
 }
 
-function linesOf(amounts: readonly Amount[]): Amount[][] {
-  const lines: Amount[][] = [];
+function linesOf(amounts: readonly Amount[]): Line[] {
+  const lines: Line[] = [];
   amounts.forEach((amount, index) => {
     const above = amounts[index - 1];
-    if (above && linesApart(above, amount) < 0.45) lines[lines.length - 1]?.push(amount);
+    if (above && linesApart(above, amount) < SAME_ROW) lines[lines.length - 1]?.push(amount);
     else lines.push([amount]);
   });
-  return lines.map((line) => sortBy(line, (amount) => amount.left));
-}
-
-/** Some vendors add a third column with the sum of the first two. */
-function withoutSubtotal(line: Amount[]): Amount[] {
-  return line.filter((amount, index) => index !== 2 || amount.value !== sumOf(line.slice(0, 2)));
-}
-
-function startAddingUpTo(line: readonly Amount[], total: number): Amount[][] {
-  let sum = 0;
-  const last = line.findIndex((amount) => Math.abs((sum += amount.value) - total) <= MAX_ROUNDING);
-  return last < 0 ? [] : [line.slice(0, last + 1)];
-}
-
-/** Blank cells leave no trace, so a row that starts right of the insured columns has no insurer's share. */
-function isInsured(line: readonly Amount[], insuredEdge: number): boolean {
-  const [first] = line;
-  return first !== undefined && first.left < insuredEdge;
-}
-
-export function splitByPayer(
-  { insuredEdge }: Grid,
-  line: readonly Amount[],
-): { copayment: number; uninsured: number } {
-  if (line.length < 2 || !isInsured(line, insuredEdge)) return { copayment: 0, uninsured: sumOf(line) };
-  return { copayment: sumOf(line.slice(0, 1)), uninsured: sumOf(line.slice(2)) };
+  for (const line of lines) {
+    line.sort((a, b) => a.left - b.left);
+    // Some vendors add a third column with the sum of the first two.
+    if (line[2]?.value === sumOf(line.slice(0, 2))) line.splice(2, 1);
+  }
+  return lines;
 }

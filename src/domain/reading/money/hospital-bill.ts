@@ -1,13 +1,14 @@
-import { maxBy } from '../../collections';
-import type { LabelName } from '../labels';
+import { maxBy, unique } from '../../collections';
 import { nearest } from '../layout/neighbours';
-import { gapBetween, isRightOf, linesBelow } from '../layout/spot';
+import { isRightOf, linesBelow } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
+import { columnThrough, columnUnder } from './columns';
 import type { Evidence } from './evidence';
-import { MAX_ROUNDING, readGrid, sumOf, type Grid } from './grid';
-import { amountsFor, columnThrough, columnUnder, isRoundedFrom, LEAST_AMOUNT } from './pairing';
+import { readGrid, type Grid } from './grid';
+import { amountsFor } from './pairing';
+import { fitOf, MAX_ROUNDING, roundingsOf, sumOf } from './sums';
 
-/** The money on a hospital receipt: a grid of costs, and beside it a column that works out what to pay. */
+/** The money on a hospital receipt: a grid of costs, and right of it a column that works out what to pay. */
 export interface HospitalBill {
   grid: Grid;
   /** That column from the top: the total cost, the patient's total, deductions, the money due and paid. */
@@ -15,30 +16,28 @@ export interface HospitalBill {
   cost?: Amount;
 }
 
-/** Labels that only the summary has, the surest first. */
-const SUMMARY_LABELS: LabelName[] = ['totalCost', 'patientTotal', 'due', 'alreadyPaid', 'paymentMethod'];
+const LONGEST_SUMMARY = 12;
 /** In heights of the text: how far under the amount before it the patient's total stands, at most. */
-const NEXT_CELL = 4;
+const NEXT_CELL = 5;
 
 export function readHospitalBill(sheet: Sheet): HospitalBill {
-  const labelled = amountsFor(sheet, ...SUMMARY_LABELS);
+  const labelled = amountsFor(sheet, 'totalCost', 'patientTotal', 'due', 'alreadyPaid', 'paymentMethod');
   // A landscape sheet repeats its totals on a stub, which lies further from the grid.
-  const [gridRow] = sheet.labelsFor('gridRow');
-  const inner = nearest(labelled, (amount) =>
-    gridRow ? gapBetween(gridRow, amount) + (isRightOf(gridRow, amount) ? 0 : 1000) : 0,
-  );
-  const column = inner ? columnThrough(sheet, inner) : [];
-  const top = column.find((amount) => labelled.includes(amount));
+  const [item] = sheet.labelsFor('gridRow');
+  const inner =
+    nearest(labelled, (amount) => (item && isRightOf(item, amount) ? amount.right : Infinity)) ?? labelled[0];
+  if (!inner) return { grid: readGrid(sheet, [], undefined), summary: [] };
+
+  const column = columnThrough(sheet, inner);
+  const top = column.find((amount) => labelled.includes(amount)) ?? inner;
   const above = column.filter(
-    (amount) => top && amount.y < top.y && amount.value >= top.value && amount.isGrouped === top.isGrouped,
+    ({ y, value, isGrouped }) => y < top.y && value >= top.value && isGrouped === top.isGrouped,
   );
   const cost =
     amountsFor(sheet, 'totalCost').find((amount) => column.includes(amount)) ??
     maxBy(above, (amount) => amount.value);
-  const summary = column.filter((amount) => amount.y >= (cost ?? top ?? amount).y);
-  const inGrid = sheet.amounts.filter(
-    (amount) => !summary.includes(amount) && (!inner || amount.right < inner.right - inner.height),
-  );
+  const summary = column.slice(column.indexOf(cost ?? top)).slice(0, LONGEST_SUMMARY);
+  const inGrid = sheet.amounts.filter((amount) => amount.right < inner.right && !summary.includes(amount));
   return { grid: readGrid(sheet, inGrid, cost), summary, cost };
 }
 
@@ -47,19 +46,19 @@ export function hospitalEvidence(sheet: Sheet, bill: HospitalBill): Evidence[] {
   const inPlace = amountInPlace(sheet, bill);
   const shares = patientShares(sheet, bill);
   const [due] = amountsFor(sheet, 'due');
-  const deductions = amountsFor(sheet, 'alreadyPaid', 'discount');
-  const candidates = [...labelled, ...bill.summary.slice(0, 12)].filter(
-    (amount) => amount.value >= LEAST_AMOUNT,
-  );
-  return candidates.map((amount) => {
+  const discount = sumOf(amountsFor(sheet, 'discount').slice(0, 1));
+  const deducted = discount + sumOf(amountsFor(sheet, 'alreadyPaid').slice(0, 1));
+  return unique([...labelled, ...bill.summary]).map((amount) => {
+    const isLabelled = labelled.includes(amount);
     const copies = columnUnder(sheet, amount).filter((other) => other.value === amount.value);
-    const givesDue = due && deductions.length > 0 && due.value === amount.value - sumOf(deductions);
+    // Some vendors take a discount off before this total.
+    const results = isLabelled ? shares.flatMap((share) => [share, share - discount]) : shares;
     return {
       amount,
-      isLabelled: labelled.includes(amount),
+      isLabelled,
       isInPlace: amount === inPlace,
-      sums: checkSums(amount.value, shares, bill.grid),
-      repeats: copies.length + (givesDue ? 1 : 0),
+      sums: checkSums(amount.value, results, bill.grid),
+      repeats: copies.length + Number(deducted > 0 && amount.value - deducted === due?.value),
     };
   });
 }
@@ -69,24 +68,28 @@ function amountInPlace(sheet: Sheet, { summary, cost, grid }: HospitalBill): Amo
   const [, second, third] = summary;
   if (!cost || !second) return undefined;
   const isInsurers =
-    second.value === grid.insurerShare?.value || amountsFor(sheet, 'insurerShare').includes(second);
+    second.value === grid.totals?.insurerShare || amountsFor(sheet, 'insurerShare').includes(second);
   const [before, amount] = isInsurers ? [second, third] : [cost, second];
-  return amount && linesBelow(before, amount) < NEXT_CELL ? amount : undefined;
+  if (!amount || linesBelow(before, amount) > NEXT_CELL) return undefined;
+  return amountsFor(sheet, 'alreadyPaid', 'discount', 'due').includes(amount) ? undefined : amount;
 }
 
-/** The patient's total worked out in each way that the paper allows, so that one misread cell spoils only some. */
-function patientShares(sheet: Sheet, { grid, cost }: HospitalBill): number[] {
-  const costs = [cost?.value ?? 0, sumOf(grid.totals)].filter(Boolean);
+/** The patient's total worked out in each way that the paper allows, so that a misread cell spoils only some. */
+function patientShares(sheet: Sheet, { grid: { totals }, cost }: HospitalBill): number[] {
   const insurerShares = amountsFor(sheet, 'insurerShare').map((amount) => amount.value);
-  if (grid.insurerShare || grid.addsUp) insurerShares.push(grid.insurerShare?.value ?? 0);
-  const overCeiling = amountsFor(sheet, 'overCeiling')[0]?.value ?? 0;
-  return costs.flatMap((total) => insurerShares.map((share) => total - share - overCeiling));
+  if (totals?.insurerShare) insurerShares.push(totals.insurerShare);
+  const shares = cost ? insurerShares.map((share) => cost.value - share) : [];
+  if (totals) shares.push(totals.copayment + totals.uninsured);
+  const overCeiling = sumOf(amountsFor(sheet, 'overCeiling').slice(0, 1));
+  return shares.map((share) => share - overCeiling);
 }
 
-function checkSums(value: number, shares: readonly number[], grid: Grid): Evidence['sums'] {
-  if (shares.includes(value)) return 'exact';
-  if (shares.some((share) => isRoundedFrom(share, value))) return 'rounded';
-  return grid.addsUp && shares.every((share) => Math.abs(share - value) > MAX_ROUNDING)
+function checkSums(value: number, results: readonly number[], { totals, addsUp }: Grid): Evidence['sums'] {
+  const fit = fitOf(value, results);
+  if (fit) return fit;
+  // Some vendors round only the co-payment.
+  if (totals?.copayment && roundingsOf(totals.copayment).includes(value - totals.uninsured)) return 'rounded';
+  return addsUp && results.every((result) => Math.abs(result - value) > MAX_ROUNDING)
     ? 'disagree'
     : 'unknown';
 }

@@ -1,8 +1,10 @@
-import { maxBy } from '../../collections';
+import { unique } from '../../collections';
+import { nearest } from '../layout/neighbours';
 import { gapBetween, linesBelow, type Spot } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
+import { columnThrough, columnUnder } from './columns';
 import { largestFirst, type Evidence } from './evidence';
-import { columnUnder, isRoundedFrom } from './pairing';
+import { fitOf, startAddingUpTo, sumOf } from './sums';
 
 /**
  * A pharmacy receipt lists the total cost, the co-payment, the insurer's share and the uninsured cost, and
@@ -10,67 +12,74 @@ import { columnUnder, isRoundedFrom } from './pairing';
  * are told apart by their order and their sum.
  */
 interface Breakdown {
-  cells: Amount[];
-  /** What the patient may owe. Where a row is 0, the order alone doesn't say which row that is. */
-  shares: number[];
+  cost: Amount;
+  /** Those of the three shares that are not 0. */
+  shares: Amount[];
 }
 
 const MOST_CANDIDATES = 16;
-/** The total cost is cut down to tens of won. */
-const COST_ROUNDING = 9;
-/** In heights of the text. */
+const SHARES = 3;
+/** Pharmacies charge whole tens of won. */
+const UNIT = 10;
+/** In heights of the text. On a strip the amount can be under its label. */
 const DRIFT = { above: 1.2, below: 1.8, gap: 20 };
 
 export function pharmacyEvidence(sheet: Sheet): Evidence[] {
   const amounts = largestFirst(sheet).slice(0, MOST_CANDIDATES);
-  const breakdown = amounts.map((cost) => breakdownUnder(sheet, cost)).find(Boolean);
-  const labels = sheet.labelsFor('received', 'sum', 'patientTotal', 'due');
-  const taken = amounts.filter((amount) => !breakdown?.cells.includes(amount));
-  return taken.map((amount) => ({
+  const [breakdown] = amounts.flatMap((cost) => breakdownUnder(sheet, cost) ?? []);
+  const taken = amounts.filter(
+    (amount) =>
+      amount.value % UNIT === 0 && amount !== breakdown?.cost && !breakdown?.shares.includes(amount),
+  );
+  const beside = (labels: readonly Spot[]) =>
+    labels.flatMap((label) => nearest(taken, (amount) => driftFrom(label, amount)) ?? []);
+  const labelled = beside(sheet.labelsFor('received', 'sum', 'patientTotal', 'due'));
+  const [cost] = breakdown ? [breakdown.cost] : [...beside(sheet.labelsFor('medicineCost')), ...amounts];
+  const column = cost ? [cost, ...columnUnder(sheet, cost)] : [];
+  const owed = breakdown ? patientShares(breakdown) : [];
+  const candidates = unique([
+    ...labelled,
+    ...beside(sheet.labelsFor('paymentMethod')),
+    ...taken.filter((amount) => column.includes(amount) || owed.includes(amount.value)),
+  ]);
+
+  return candidates.map((amount) => ({
     amount,
-    isLabelled: labels.some((label) => nearest(label, taken) === amount),
+    isLabelled: labelled.includes(amount),
     isInPlace: breakdown !== undefined,
-    sums: breakdown ? checkSums(amount.value, breakdown) : checkPartly(amount, amounts),
-    repeats: taken.filter((other) => other !== amount && other.value === amount.value).length,
+    sums: breakdown ? (fitOf(amount.value, owed) ?? 'disagree') : checkPartly(amount, column),
+    repeats: candidates.filter((other) => other !== amount && other.value === amount.value).length,
   }));
 }
 
 function breakdownUnder(sheet: Sheet, cost: Amount): Breakdown | undefined {
-  const column = columnUnder(sheet, cost).slice(0, 4);
-  let sum = 0;
-  const last = column.findIndex((amount) => Math.abs((sum += amount.value) - cost.value) <= COST_ROUNDING);
-  if (last < 0) return undefined;
-  const rows = column.slice(0, last + 1);
-  const [first = 0, second = 0] = rows.map((amount) => amount.value);
-  return { cells: [cost, ...rows], shares: rows.length === 2 ? [first, second, sum] : [sum - second] };
+  const column = columnThrough(sheet, cost);
+  const at = column.indexOf(cost);
+  const shares = startAddingUpTo(column.slice(at + 1, at + 1 + SHARES), cost.value, UNIT - 1);
+  const isTop = column.slice(0, at).every((above) => !above.isGrouped || above.value < cost.value);
+  return shares && isTop ? { cost, shares } : undefined;
 }
 
-function checkSums(value: number, { shares }: Breakdown): Evidence['sums'] {
-  if (shares.includes(value)) return 'exact';
-  return shares.some((share) => isRoundedFrom(share, value)) ? 'rounded' : 'disagree';
+/** What the patient may owe. Where one share is 0, the order alone doesn't say which. */
+function patientShares({ shares }: Breakdown): number[] {
+  const [first = 0, second = 0] = shares.map((share) => share.value);
+  return shares.length === 2 ? [first, second, first + second] : [sumOf(shares) - second];
 }
 
-/** With one row misread, one of two sums is left: the cost less the insurer's share, or the two other rows. */
-function checkPartly(amount: Amount, amounts: readonly Amount[]): Evidence['sums'] {
-  const above = amounts.filter((other) => other.y < amount.y && other.value !== amount.value);
-  const [cost] = above;
-  const holds = above.some(
-    (a) =>
-      (cost && cost.y < a.y && cost.value - a.value === amount.value) ||
-      above.some((b) => a !== b && a.value + b.value === amount.value),
+/** With one row misread, one of two sums is left: the cost less the insurer's share, or the two other shares. */
+function checkPartly(amount: Amount, [cost, ...rest]: readonly Amount[]): Evidence['sums'] {
+  const shares = rest
+    .slice(0, SHARES)
+    .filter((share) => share.y < amount.y)
+    .map((share) => share.value);
+  const holds = shares.some(
+    (share, at) => share + amount.value === cost?.value || shares.includes(amount.value - share, at + 1),
   );
-  return holds ? 'exact' : 'unknown';
+  return holds && rest.indexOf(amount) !== 1 ? 'exact' : 'unknown';
 }
 
-function nearest(label: Spot, amounts: readonly Amount[]): Amount | undefined {
-  const near = amounts.filter((amount) => {
-    const lines = linesBelow(label, amount);
-    return (
-      amount.right > label.left &&
-      lines > -DRIFT.above &&
-      lines < DRIFT.below &&
-      gapBetween(label, amount) < DRIFT.gap
-    );
-  });
-  return maxBy(near, (amount) => -Math.abs(amount.y - label.y));
+function driftFrom(label: Spot, amount: Spot): number {
+  const lines = linesBelow(label, amount);
+  const isNear = lines > -DRIFT.above && lines < DRIFT.below && gapBetween(label, amount) < DRIFT.gap;
+  return isNear && amount.right > label.left ? Math.abs(lines) : Infinity;
 }

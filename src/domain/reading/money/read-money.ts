@@ -35,7 +35,7 @@ export function readMoney(
   const total = patientPaid.chosen;
   if (!total || patientPaid.doubt === 'largestAmount') return { patientPaid, parts: [] };
 
-  const { alreadyPaid, notPaid } = readDeductions(sheet, total);
+  const { alreadyPaid, notPaid } = readDeductions(sheet, total, patientPaid.doubt === null);
   const parts = [...(bill ? itemParts(sheet, bill.grid, excludedWords, roomDays) : []), ...notPaid];
   return {
     patientPaid,

@@ -8,6 +8,9 @@ const ENDING = `(?:${ENDINGS.join('|')})`;
 const WHOLE_NAME = new RegExp(`${ENDING}(?:\\([가-힣]{2,}\\)|[가-힣]{1,5}점|본원|분원|(?<=과)의)?$`);
 /** A department, or a class of institution such as "general hospital". */
 const COMMON_NOUN = new RegExp(`^(?:.?종합|일반|병)?${ENDING}+$`);
+const ANY_ENDING = new RegExp(ENDING);
+/** After "clinic", "hospital" or "pharmacy", a few more letters are a seal's or the owner's. */
+const TRAILER = /(?<=..(?:의원|병원|약국))(?: ?[^은는을를에의 ]| \S{2,3})$/;
 const KNOWN_WORDS = [...ENDINGS, ...COMMON_WORDS];
 
 /** How much misreading an ending of 0, 1, 2… syllables may have and still be put right. */
@@ -18,6 +21,10 @@ export function endsLikeName(text: string): boolean {
   return WHOLE_NAME.test(text.replace(/\s/g, ''));
 }
 
+export function holdsEnding(text: string): boolean {
+  return ANY_ENDING.test(text.replace(/\s/g, ''));
+}
+
 export function isCommonNoun(text: string): boolean {
   return COMMON_NOUN.test(text.replace(/\s/g, ''));
 }
@@ -26,8 +33,16 @@ export function isPharmacyName(name: string): boolean {
   return syllablesOf(name).includes('약국');
 }
 
+/** The name in a cell's text, and whether a misread ending had to be put right. */
+export function nameIn(text: string): { name: string; isMended: boolean } {
+  const tidy = tidyName(text);
+  const asRead = endsLikeName(tidy) ? tidy : tidy.replace(TRAILER, '');
+  const name = asRead.endsWith('과의') ? asRead : mendEnding(asRead);
+  return { name, isMended: name !== asRead };
+}
+
 /** Drops the rules, specks and seal marks that were read with a name, and closes up letter spacing. */
-export function tidyName(text: string): string {
+function tidyName(text: string): string {
   const words = text
     .replace(/[([]\s*(?:직\s*)?인\s*[)\]]/g, '')
     .replace(/(\([가-힣 ]+\))|[^가-힣A-Za-z0-9&]/g, (_, bracketed: string | undefined) => bracketed ?? ' ')
@@ -38,7 +53,7 @@ export function tidyName(text: string): string {
 }
 
 /** Puts right the kind of institution at a name's end, and the specialty before it. */
-export function mendEnding(name: string): string {
+function mendEnding(name: string): string {
   const ending = nearestEnding(name, ENDINGS);
   const stem = name.slice(0, name.length - ending.length);
   const specialty = nearestEnding(
@@ -57,33 +72,36 @@ function nearestEnding(name: string, endings: readonly string[]): string {
       ? [{ ending, cost: found.cost }]
       : [];
   });
-  return maxBy(fits, ({ ending, cost }) => ending.length - 3 * cost)?.ending ?? '';
+  return maxBy(fits, ({ ending, cost }) => ending.length - cost / LOOK_ALIKE_COST)?.ending ?? '';
 }
 
-/** The name with a space for each syllable that belongs to a known word. */
-function unknownPart(name: string): string {
+/**
+ * The name with a space for each syllable that is borne out: by a common word, or by the text around it,
+ * since clinics are named after their street or their owner.
+ */
+export function unconfirmedPart(name: string, textAround: string): string {
+  const pairs = name.split('').map((_, at) => name.slice(at, at + 2));
   const rest = name.split('');
-  for (const word of KNOWN_WORDS) {
+  for (const word of [
+    ...KNOWN_WORDS,
+    ...pairs.filter((pair) => syllablesOf(pair).length === 2 && textAround.includes(pair)),
+  ]) {
     const start = name.indexOf(word);
     if (start >= 0) rest.fill(' ', start, start + word.length);
   }
   return rest.join('');
 }
 
-/** A misreading hardly ever makes a name out of nothing but common words. */
-export function isAllKnownWords(name: string): boolean {
-  return unknownPart(name).trim() === '';
-}
-
-/** The name with a common word in place of syllables that are one stroke away from it. It is only a guess. */
-export function withCommonWords(name: string): string {
-  const unknown = unknownPart(name);
-  for (const word of COMMON_WORDS) {
-    for (let start = 0; start + word.length <= name.length; start++) {
-      if (alignWord(word, unknown, start, LOOK_ALIKE_COST)) {
-        return withCommonWords(name.slice(0, start) + word + name.slice(start + word.length));
-      }
-    }
+/** The name with a common word for unconfirmed syllables that are one stroke away from it. It is a guess. */
+export function withCommonWords(name: string, unconfirmed: string): string {
+  let guess = name;
+  for (let at = 0; at < name.length; at++) {
+    const word =
+      unconfirmed[at] !== ' ' &&
+      COMMON_WORDS.find((each) => alignWord(each, unconfirmed, at, LOOK_ALIKE_COST));
+    if (!word) continue;
+    guess = guess.slice(0, at) + word + guess.slice(at + word.length);
+    at += word.length - 1;
   }
-  return name;
+  return guess;
 }

@@ -1,4 +1,4 @@
-import type { LabelName } from '../labels';
+import { DATES, namesOf, PARTIES, TITLES, type LabelName } from '../labels';
 import { printedIn, type Printed, type Row } from '../layout/rows';
 import type { Word } from './find-words';
 
@@ -6,22 +6,13 @@ import type { Word } from './find-words';
 export type Cell = Printed<string>;
 
 /** Labels that stand next to names. Any other label's word may well be part of a name. */
-const BORDERS = new Set<LabelName>([
-  ...(['issuer', 'prescriber', 'institutionClass', 'businessNumber', 'address', 'telephone'] as const),
-  ...(['staffName', 'patientName', 'personName', 'receiptNumber', 'department'] as const),
-  ...(['treatmentDate', 'dispensingDate', 'issueNumber', 'paymentDate', 'printDate', 'otherDate'] as const),
-  ...(['hospitalTitle', 'pharmacyTitle', 'receiptTitle', 'pharmacyWord'] as const),
-]);
+const BORDERS = new Set<LabelName>([...namesOf({ ...TITLES, ...DATES, ...PARTIES }), 'pharmacyWord']);
 
 const LONG_NUMBER = /[(]?[\d*][\d*,.)/~-]{3,}원?|:/g;
-/** A gap after a lone syllable and before another is letter spacing, not the edge of a cell. */
-const LETTER_SPACING = /(?<=(?:^|\s)[가-힣])\t(?=[가-힣](?:\s|$))/g;
 const CELL = /\S(?:[^\t]*\S)?/g;
 
 export function cellsOf(row: Row, labels: readonly Word<LabelName>[]): Cell[] {
-  let text = row.text
-    .replace(LETTER_SPACING, ' ')
-    .replace(LONG_NUMBER, (number) => '\t'.repeat(number.length));
+  let text = row.text.replace(LONG_NUMBER, (number) => '\t'.repeat(number.length));
   for (const { value, start, end } of labels) {
     if (BORDERS.has(value)) text = text.slice(0, start) + '\t'.repeat(end - start) + text.slice(end);
   }

@@ -36,12 +36,11 @@ export function findTraces(rows: readonly Row[], date: IsoDate): Printed<IsoDate
   return findInRows(rows, new RegExp(`(?<!\\d)(?:${pairs.join('|')})(?!\\d)`, 'g'), () => date);
 }
 
-/** Whether two dates differ only in one digit, by a pair that recognizers confuse. */
+/** Two dates that differ in just one digit are suspect: in the day, only by a pair that recognizers confuse. */
 export function mayBeMisreadAs(printed: IsoDate, read: IsoDate): boolean {
-  const pairs = printed
-    .split('')
-    .flatMap((digit, at) => (digit === read[at] ? [] : [[digit, read[at]].sort().join('')]));
-  return pairs.length === 1 && LOOK_ALIKE_DIGITS.includes(pairs.join());
+  const [at, ...more] = printed.split('').flatMap((digit, index) => (digit === read[index] ? [] : [index]));
+  if (at === undefined || more.length > 0) return false;
+  return at < 'YYYY-MM'.length || LOOK_ALIKE_DIGITS.includes([printed[at], read[at]].sort().join(''));
 }
 
 /** The first date in a piece of text, in any spelling that papers use. */
