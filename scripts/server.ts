@@ -7,7 +7,8 @@ import sirv from 'sirv';
 export const CONTENT_SECURITY_POLICY = [
   "default-src 'self'",
   "script-src 'self' 'wasm-unsafe-eval'",
-  "worker-src 'self'",
+  // Expo starts SQLite's worker from a blob, which inherits this policy.
+  "worker-src 'self' blob:",
   "img-src 'self' blob: data:",
   "connect-src 'self' blob: data:",
   "font-src 'self' data:",
