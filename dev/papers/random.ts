@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { sha256 } from '@noble/hashes/sha2.js';
 
 /** Repeatable choices: one seed and purpose always give the same ones. */
 export class Random {
@@ -10,8 +10,9 @@ export class Random {
   ) {}
 
   between(min: number, max: number): number {
-    const bytes = createHash('sha256').update(`${this.purpose} ${this.seed} ${this.drawn++}`).digest();
-    return min + (bytes.readUInt32BE() / 2 ** 32) * (max - min);
+    const draw = `${this.purpose} ${this.seed} ${this.drawn++}`;
+    const { buffer } = sha256(Uint8Array.from(draw, (letter) => letter.charCodeAt(0)));
+    return min + (new DataView(buffer).getUint32(0) / 2 ** 32) * (max - min);
   }
 
   /** A multiple of `step` from `min` to `max`, both included. */
