@@ -1,51 +1,96 @@
-import { clamp } from '@/domain/geometry';
+import { boundsOf, clamp, type Point, type Rect } from '@/domain/geometry';
 import type { GreyImage } from '@/domain/recognition';
 
-import { pointOf, type LineBox } from './find-lines';
+import { cornersOf, pointOf, type LineBox } from './find-lines';
 import type { ColourImage } from './models';
+import type { Span } from './set-line';
 
-/** Red light loses a red seal, and blue light a blue stamp. Green shows every ink. */
-export const LIGHTS = { red: 0, green: 1, blue: 2 };
+/** Ways to turn colour into brightness. */
+const LIGHTS = {
+  /** Shows every ink. */
+  white: (red: number, green: number, blue: number) => (red + 2 * green + blue) / 4,
+  /** Fades a seal over black text, and leaves just enough of text that is red itself. */
+  red: (red: number, green: number) => 0.9 * red + 0.1 * green,
+  /** Wipes out whatever has a colour: a dark seal, a blue stamp, a pen. */
+  bleach: (red: number, green: number, blue: number) =>
+    1.5 * Math.max(red, green, blue) - 0.5 * Math.min(red, green, blue),
+};
+
 export type Light = keyof typeof LIGHTS;
 
 const STRIP_HEIGHT = 64;
-/** The detector's boxes can clip a stroke, and a ruling is known by running on past the text. */
-const MARGIN = 0.12;
+/** In rows. The detector's boxes can clip a stroke, and a ruling is known by running on past the text. */
+const MARGIN = 6;
+const RIM = 3;
+
+/** Pixels of the photo to one of the strip. */
+const stepOf = (box: LineBox): number => box.height / (STRIP_HEIGHT - 2 * MARGIN);
 
 /** A line and its margin, level and at a fixed height, as it looks in one light. */
 export function cutLine(photo: ColourImage, box: LineBox, light: Light): GreyImage {
-  const margins = 2 * MARGIN * box.height;
-  const step = (box.height + margins) / STRIP_HEIGHT;
-  const width = Math.ceil((box.width + margins) / step);
+  const step = stepOf(box);
+  const width = Math.ceil(box.width / step) + 2 * MARGIN;
+  const area = boundsOf(cornersOf({ ...box, width: width * step, height: STRIP_HEIGHT * step }));
+  const patch = lightUp(photo, area, light);
+
   const pixels = new Uint8Array(width * STRIP_HEIGHT);
   const [dx, dy] = [step * Math.cos(box.angle), step * Math.sin(box.angle)];
   for (let row = 0; row < STRIP_HEIGHT; row++) {
     const start = pointOf(box, ((1 - width) / 2) * step, (row + (1 - STRIP_HEIGHT) / 2) * step);
+    const [x, y] = [start.x - patch.x - 0.5, start.y - patch.y - 0.5];
     for (let column = 0; column < width; column++) {
-      const level = sample(photo, LIGHTS[light], start.x + column * dx - 0.5, start.y + column * dy - 0.5);
-      pixels[row * width + column] = clamp(level, 0, 255);
+      pixels[row * width + column] = clamp(sample(patch, x + column * dx, y + column * dy), 0, 255);
     }
   }
   return { pixels, width, height: STRIP_HEIGHT };
 }
 
+/** The part of a line that a span of its strip shows. */
+export function boxOfSpan(box: LineBox, { start, end }: Span): LineBox {
+  const along = (column: number): number =>
+    clamp((column - MARGIN) * stepOf(box), 0, box.width) - box.width / 2;
+  return {
+    ...box,
+    centre: pointOf(box, (along(start) + along(end)) / 2, 0),
+    width: along(end) - along(start),
+  };
+}
+
+/** An area of the photo with the rim that sampling needs. Beyond the photo its edge is repeated. */
+function lightUp(photo: ColourImage, area: Rect, light: Light): GreyImage & Point {
+  const [x, y] = [Math.floor(area.x) - RIM, Math.floor(area.y) - RIM];
+  const [width, height] = [Math.ceil(area.width) + 2 * RIM, Math.ceil(area.height) + 2 * RIM];
+  const { data } = photo;
+  const brightness = LIGHTS[light];
+  const pixels = new Uint8Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const rowStart = clamp(y + row, 0, photo.height - 1) * photo.width;
+    for (let column = 0; column < width; column++) {
+      const at = (rowStart + clamp(x + column, 0, photo.width - 1)) * 4;
+      pixels[row * width + column] = Math.min(
+        255,
+        brightness(data[at] ?? 0, data[at + 1] ?? 0, data[at + 2] ?? 0),
+      );
+    }
+  }
+  return { pixels, x, y, width, height };
+}
+
 /** Bicubic, because small print is enlarged several times and its strokes must stay apart. */
-function sample({ data, width, height }: ColourImage, channel: number, x: number, y: number): number {
-  const left = clamp(Math.floor(x), 1, width - 3);
-  const top = clamp(Math.floor(y), 1, height - 3);
-  const across = clamp(x - left, 0, 1);
-  const at = (top * width + left) * 4 + channel;
+function sample({ pixels, width }: GreyImage, x: number, y: number): number {
+  const at = Math.floor(y) * width + Math.floor(x);
+  const across = x - Math.floor(x);
   return cubic(
-    sampleRow(data, at - width * 4, across),
-    sampleRow(data, at, across),
-    sampleRow(data, at + width * 4, across),
-    sampleRow(data, at + width * 8, across),
-    clamp(y - top, 0, 1),
+    sampleRow(pixels, at - width, across),
+    sampleRow(pixels, at, across),
+    sampleRow(pixels, at + width, across),
+    sampleRow(pixels, at + 2 * width, across),
+    y - Math.floor(y),
   );
 }
 
-function sampleRow(data: Uint8ClampedArray, at: number, t: number): number {
-  return cubic(data[at - 4] ?? 0, data[at] ?? 0, data[at + 4] ?? 0, data[at + 8] ?? 0, t);
+function sampleRow(pixels: Uint8Array, at: number, t: number): number {
+  return cubic(pixels[at - 1] ?? 0, pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0, t);
 }
 
 /** The Catmull-Rom spline, at `t` of the way from `b` to `c`. */

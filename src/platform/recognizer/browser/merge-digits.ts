@@ -1,48 +1,79 @@
 import { align } from './align';
-import type { Glyph } from './models';
+import { isDigit, isHangul, type Glyph } from './glyphs';
 
-const isHangul = (glyph?: Glyph): boolean => /[가-힣]/.test(glyph?.text ?? '');
-const isDigit = (glyph?: Glyph): boolean => /\d/.test(glyph?.text ?? '');
-const isChinese = (glyph?: Glyph): boolean => /[\u4e00-\u9fff]/.test(glyph?.text ?? '');
+const SURE = 0.8;
+const VERY_SURE = 0.93;
+/** What is left of a character's confidence where the two models differ. */
+const DISPUTED = 0.75;
 
-function costOf(h?: Glyph, d?: Glyph): number {
-  if (!h) return isDigit(d) ? 1 : 0.5;
-  if (!d) return h.text === ' ' ? 0 : isDigit(h) ? 1 : 0.4;
-  if (h.text === d.text) return 0;
-  if (h.text === ' ') return 2;
-  if (isHangul(h)) return isChinese(d) ? 0.3 : 1.1;
-  return isDigit(h) === isDigit(d) ? 0.6 : 1;
+/** Year, month, day, won, "from", "until" and counters: they follow digits, and the digit model takes them for more. */
+const UNIT = /[년월일원부까세호층번시분인회정]/;
+
+const is =
+  (pattern: RegExp) =>
+  (glyph?: Glyph): boolean =>
+    pattern.test(glyph?.text ?? '');
+const isChinese = is(/[\u4e00-\u9fff]/);
+const isCircled = is(/[①-⑳]/);
+const isLatin = is(/[A-Za-z]/);
+const isSeparator = is(/[.,]/);
+const isNumeric = is(/[\d.,*-]/);
+
+/** What the digit model read just before and after a place. */
+type Beside = readonly (Glyph | undefined)[];
+
+/** One reading from the two models': its Hangul from the first, and its numbers mostly from the second. */
+export function mergeDigits(hangul: readonly Glyph[], digits: readonly Glyph[]): Glyph[] {
+  const halfWidth = digits.map((glyph) =>
+    isCircled(glyph) ? glyph : { ...glyph, text: glyph.text.normalize('NFKC') },
+  );
+  const pairs = align(hangul, halfWidth, costOf);
+  return pairs.flatMap(([first, second], index) => {
+    const beside = [pairs[index - 1]?.[1], pairs[index + 1]?.[1]];
+    if (first && second) return choose(first, second, beside);
+    if (first) return keepUnmatched(first, beside);
+    return second ? addUnmatched(second, beside) : [];
+  });
 }
 
-export function mergeDigits(hangul: readonly Glyph[], digits: readonly Glyph[]): Glyph[] {
-  const plain = digits.map((g) =>
-    /[\uff01-\uff5e]/.test(g.text) ? { ...g, text: g.text.normalize('NFKC') } : g,
-  );
-  const pairs = align(hangul, plain, costOf);
-  return pairs.flatMap(([h, d], i): Glyph[] => {
-    const inNumber = [pairs[i - 1]?.[1], pairs[i + 1]?.[1]].some((g) => isDigit(g) && g!.confidence > 0.8);
-    const doubt = (g: Glyph) => [{ ...g, confidence: g.confidence * 0.8 }];
-    if (h && d) {
-      if (h.text === d.text) return [{ ...h, confidence: 1 }];
-      if (isHangul(h))
-        return isDigit(d) && inNumber && d.confidence > 0.85 && !/[년월일원세호층번시분인회정]/.test(h.text)
-          ? doubt(d)
-          : [h];
-      if (/[①-⑳]/.test(d.text)) return [d];
-      if (/[!-~]/.test(d.text) && d.confidence > 0.6)
-        return h.text === ',' && d.text === '.' ? [h] : doubt(d);
-      return doubt(h);
-    }
-    if (d)
-      return /[\d,.\-*]/.test(d.text) && inNumber && d.confidence > 0.7
-        ? doubt(d)
-        : /[A-Za-z]/.test(d.text) && d.confidence > 0.9
-          ? [d]
-          : [];
-    if (!h) return [];
-    if (isHangul(h) || /[ ~\-*()]/.test(h.text)) return [h];
-    if (/[.,]/.test(h.text))
-      return [pairs[i - 1]?.[1], pairs[i + 1]?.[1]].some((g) => /[.,]/.test(g?.text ?? '')) ? [] : [h];
-    return inNumber ? [{ text: '', confidence: isDigit(h) ? 0.7 : 1 }] : isDigit(h) ? doubt(h) : [h];
-  });
+function costOf(first?: Glyph, second?: Glyph): number {
+  if (!first) return isDigit(second) ? 1 : 0.5;
+  if (first.text === second?.text) return 0;
+  if (!first.text.trim()) return second ? 2 : 0;
+  if (!second) return isDigit(first) ? 1 : 0.4;
+  if (isHangul(first)) return isChinese(second) ? 0.3 : 0.85;
+  return isDigit(first) === (isDigit(second) || isCircled(second)) ? 0.6 : 0.8;
+}
+
+const disputed = ({ text, confidence }: Glyph): Glyph => ({ text, confidence: confidence * DISPUTED });
+
+function choose(first: Glyph, second: Glyph, beside: Beside): Glyph {
+  if (first.text === second.text) return { ...first, confidence: 1 };
+  if (isHangul(first)) return isMistakenForHangul(first, second, beside) ? disputed(second) : first;
+  if (isCircled(second)) return second;
+  if (isSeparator(first) && isSeparator(second)) return first;
+  const prevails = (isNumeric(second) || isLatin(second)) && second.confidence > first.confidence * SURE;
+  if (prevails) return disputed(second);
+  return isDigit(first) ? disputed(first) : first;
+}
+
+function isMistakenForHangul(syllable: Glyph, other: Glyph, beside: Beside): boolean {
+  if (isLatin(other)) return other.confidence > VERY_SURE && syllable.confidence < 1;
+  const endsNumber = isDigit(other) && beside.some(isNumeric) && !UNIT.test(syllable.text);
+  return endsNumber && other.confidence > SURE && syllable.confidence < SURE;
+}
+
+function keepUnmatched(glyph: Glyph, beside: Beside): Glyph[] {
+  if (isHangul(glyph)) return [glyph];
+  if (glyph.text === ' ' || isSeparator(glyph)) return beside.some(isSeparator) ? [] : [glyph];
+  // Tesseract spells a circled number as a digit in brackets.
+  if (beside.some(isCircled)) return [];
+  if (!beside.some(isNumeric)) return [isDigit(glyph) ? disputed(glyph) : glyph];
+  if (!isDigit(glyph)) return [glyph];
+  return [disputed(glyph.confidence > SURE ? glyph : { text: '', confidence: 1 })];
+}
+
+function addUnmatched(glyph: Glyph, beside: Beside): Glyph[] {
+  if (isLatin(glyph)) return glyph.confidence > VERY_SURE ? [glyph] : [];
+  return isNumeric(glyph) && beside.some(isNumeric) && glyph.confidence > SURE ? [disputed(glyph)] : [];
 }

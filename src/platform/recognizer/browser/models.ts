@@ -1,15 +1,11 @@
 import type { Size } from '@/domain/geometry';
 import type { GreyImage } from '@/domain/recognition';
 
+import type { Glyph } from './glyphs';
+
 /** Four bytes a pixel, as a canvas gives them. */
 export interface ColourImage extends Size {
   data: Uint8ClampedArray;
-}
-
-export interface Glyph {
-  text: string;
-  /** From 0 to 1. */
-  confidence: number;
 }
 
 /** Both line models were trained on images of this height. */

@@ -2,7 +2,8 @@ import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 
 import type { GreyImage } from '@/domain/recognition';
 
-import type { ColourImage, Glyph, Models } from './models';
+import type { Glyph } from './glyphs';
+import type { ColourImage, Models } from './models';
 
 export type Paddle = Pick<Models, 'detect' | 'readDigits'>;
 

@@ -1,11 +1,12 @@
 import pLimit from 'p-limit';
 
-import { sortBy, sumBy } from '@/domain/collections';
+import { sortBy } from '@/domain/collections';
 import type { Size, Turn } from '@/domain/geometry';
 import { turnBack, turnPage, turnSize, uprightTurn } from '@/domain/orientation';
 import type { TextBox } from '@/domain/recognition';
 
 import { cornersOf, findLines, type LineBox } from './find-lines';
+import { weightOf } from './glyphs';
 import { mapText, overviewSize } from './map-text';
 import type { ColourImage, Models } from './models';
 import { glanceAt, readLine } from './read-line';
@@ -54,7 +55,7 @@ async function findTurn(models: Models, { image, lines }: Layout): Promise<Turn>
   const backwards = forwards.map((line) => ({ ...line, angle: line.angle + Math.PI }));
   const score = async (trial: LineBox[]): Promise<number> => {
     const glyphs = await Promise.all(trial.map((line) => glanceAt(models, image, line)));
-    return sumBy(glyphs.flat(), ({ text, confidence }) => (/[가-힣\d]/.test(text) ? confidence ** 2 : 0));
+    return weightOf(glyphs.flat());
   };
   const [ahead, back] = await Promise.all([score(forwards), score(backwards)]);
   return uprightTurn(

@@ -2,7 +2,8 @@ import { createWorker, OEM, PSM, type Page, type Worker, type WorkerOptions } fr
 
 import type { GreyImage } from '@/domain/recognition';
 
-import type { Glyph, Models } from './models';
+import type { Glyph } from './glyphs';
+import type { Models } from './models';
 
 export type Tesseract = Pick<Models, 'readHangul'>;
 
