@@ -47,6 +47,8 @@ export interface PaperMarks {
   lastDay?: IsoDate;
   /** What the bill says was paid before it was issued. */
   alreadyPaid?: number;
+  /** The values before the user confirmed them. They show what was corrected, and match a second photo. */
+  asRead?: { institutionName: string | null; treatmentDate: IsoDate | null; patientPaid: number | null };
 }
 
 /** A saved paper. Its image is the page with the same id. */
