@@ -96,6 +96,8 @@ export const PARTIES = {
   /** "Kind of institution" and its tick boxes: clinic, hospital, general hospital. None is a name. */
   institutionClass:
     '요양기관종류 의원급보건기관 의원급 보건기관 병원급 상급종합병원 종합전문요양기관 한국희귀의약품센터',
+  /** "Dispenses clinics' prescriptions" */
+  slogan: '병의원처방조제약국 처방조제약국 처방조제전문약국 조제전문약국',
   businessNumber: '사업자등록번호 사업자번호',
   address: '사업장소재지 소재지 주소 약국주소',
   telephone: '전화번호 전화 대표번호 팩스번호',
@@ -143,7 +145,7 @@ export const LABELS = {
   /** Words that mean nothing to the reader, listed so that they aren't taken for a label that they resemble */
   lookAlike: `환자구분 일부본인부담 현금승인번호 신분확인번호 원외처방전 의료기관 요양기관 조제기관 조제료
     조제약 조제일수 진료일수 입원일수 소득공제 조정금액 사용금액 금액 총액 확인 야간 공휴일
-    병실 약품명 처방조제약국 년월일 발행번호 발행시간`,
+    병실 약품명 년월일 발행번호 발행시간`,
 };
 
 export type LabelName = keyof typeof LABELS;

@@ -47,17 +47,18 @@ export function readDates(sheet: Sheet, form: Form): PaperDates {
   return { treatment, payment: readPaymentDate(sheet, form, dates, treatment, lastDay), lastDay };
 }
 
-/** Each label takes its nearest date, and each date the nearest label that took it. Decoys are dropped. */
+/** A label claims its nearest date, or both of a period. The nearest claim holds, and decoys are dropped. */
 function labelDates(sheet: Sheet, dates: readonly Printed<IsoDate>[]): PaperDate[] {
   const distance = (label: Spot, date: Spot) =>
     Math.min(distanceBeside(label, date), distanceBelow(label, date));
   const claims = groupBy(sheet.labelsFor(...DATE_LABELS), (label) =>
     nearest(dates, (date) => distance(label, date)),
   );
+  const periods = sheet.labelsFor('treatmentDate');
   return dates
     .map((date) => ({
       ...date,
-      label: nearest(claims.get(date) ?? [], (label) => distance(label, date))?.value,
+      label: nearest(periods.concat(claims.get(date) ?? []), (label) => distance(label, date))?.value,
     }))
     .filter((date) => (date.label ? !DECOYS.includes(date.label) : !isInSentence(date)));
 }
@@ -72,6 +73,11 @@ function isPeriod(first: PaperDate, last: PaperDate): boolean {
     (last.label ?? 'treatmentDate') === 'treatmentDate' &&
     daysBetween(first.value, last.value) <= LONGEST_PERIOD_DAYS
   );
+}
+
+/** It comes after "~" or before 까지 (until). */
+function endsPeriod({ row, start, end }: PaperDate): boolean {
+  return /~\s*$/.test(row.text.slice(0, start)) || /^[일.\s]*까지/.test(row.text.slice(end));
 }
 
 function readTreatmentDate(
@@ -96,6 +102,8 @@ function readTreatmentDate(
     return { chosen: guess, doubt: guess ? 'noLabel' : 'notFound', others: printed };
   }
   const others = [...rest, ...printed];
+  if (endsPeriod(chosen) && !dates.some((date) => follows(date, chosen)))
+    return { chosen, doubt: 'hardToRead', others };
   if (rest.some((date) => date.value !== chosen.value && times(date) === times(chosen)))
     return { chosen, doubt: 'severalCandidates', others };
   return { chosen, doubt: times(chosen) > 1 ? null : doubtOfLoneDate(sheet, chosen, dates), others };

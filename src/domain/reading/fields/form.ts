@@ -41,7 +41,10 @@ const FORMS = {
     },
   },
   itemized: { type: 'itemized', cues: { itemizedTitle: 7, itemizedWord: 1.5 } },
-  prescription: { type: 'prescription', cues: { prescriptionTitle: 4, prescriptionWord: 2, issueNumber: 1 } },
+  prescription: {
+    type: 'prescription',
+    cues: { prescriptionTitle: 4.5, prescriptionWord: 2.25, issueNumber: 1 },
+  },
   certificate: { type: 'other', cues: { certificateTitle: 9, certificateWord: 5 } },
   cardSlip: { type: 'other', cues: { slipTitle: 2, slipWord: 1.25 } },
   letter: { type: 'other', cues: { letterTitle: 3, letterWord: 2 } },
@@ -50,7 +53,7 @@ const FORMS = {
 export type Form = keyof typeof FORMS | 'unknown';
 
 const LEAST_SCORE = 2;
-const SURE_SCORE = 3;
+const SURE_SCORE = 4.5;
 const SURE_LEAD = 1.5;
 
 export function readForm(sheet: Sheet): { form: Form; type: FieldReading<DocumentType> } {

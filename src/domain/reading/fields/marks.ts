@@ -12,8 +12,11 @@ const CHECK_WEIGHTS = [1, 3, 7, 1, 3, 7, 1, 3, 5];
 const SERIAL = /(?<![\w*,.-])[A-Z]{0,2}\d{3,}(?: ?- ?\d+){0,2}(?![\w*-]|[,.]\d| ?년)/g;
 const DATE = /^\d{4}-\d\d-\d\d$/;
 
+/** The family names of nearly everyone in Korea. */
+const FAMILY_NAMES =
+  '김이박최정강조윤장임한오서신권황안송전홍유류고문양손배백허남심노하곽성차주우구나라민진지엄채원천방공현함변염여추도소석선설마길연위표명기반왕금옥육인맹제모탁국어은편용예봉경사부가복태목형피두감호계음빈동온범승상시간독갈견당화창옹림';
 /** Two to four syllables, of which some may be hidden, and then perhaps 님 (Mr, Ms) or details in brackets. */
-const PERSON = /^([가-힣][가-힣*○]{1,3}?)(?:님|귀하)?(?:\(|$)/;
+const PERSON = new RegExp(`^([${FAMILY_NAMES}][가-힣*○]{1,3}?)(?:님|귀하)?(?:\\(|$)`);
 
 export function readBusinessNumber(sheet: Sheet): PaperMarks['businessNumber'] {
   const numbers = findInRows(sheet.rows, BUSINESS_NUMBER, ([, ...groups]) =>
@@ -50,9 +53,7 @@ export function readPatientName(sheet: Sheet): PaperMarks['patientName'] {
   const texts = (own.length > 0 ? own : plain.slice(0, 1)).flatMap(
     (label) => valueOf(sheet, label, sheet.cells) ?? [],
   );
-  return agreed(
-    texts.flatMap((text) => PERSON.exec(text.replace(/＊/g, '*').replace(/[\s|]/g, ''))?.[1] ?? []),
-  );
+  return agreed(texts.flatMap((text) => PERSON.exec(text.replace(/[\s|]/g, ''))?.[1] ?? []));
 }
 
 /** The text beside or under a label, unless another label comes first, as it does where the cell is empty. */

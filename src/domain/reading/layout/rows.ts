@@ -1,4 +1,5 @@
 import { maxBy, sortBy } from '../../collections';
+import { cleanText } from '../text/clean';
 import type { Found, Spot } from './spot';
 import type { Strip } from './tilt';
 
@@ -83,7 +84,7 @@ export function toRow(line: readonly LevelBox[]): Row {
   for (const { strip, left, right, y, height } of line) {
     const { text, confidence = 1 } = strip.source;
     const piece = {
-      text: text.normalize('NFC').trim(),
+      text: cleanText(text),
       start: 0,
       isDoubtful: confidence < SURE_CONFIDENCE,
       left,
@@ -105,7 +106,8 @@ function isSameCell(a: Piece, b: Piece): boolean {
 }
 
 /** Text that has no place on a page, as a row. */
-export function rowOfText(text: string): Row {
+export function rowOfText(raw: string): Row {
+  const text = cleanText(raw);
   return {
     text,
     pieces: [{ text, start: 0, isDoubtful: false, left: 0, right: text.length, y: 0, height: 1 }],

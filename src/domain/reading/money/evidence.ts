@@ -2,6 +2,7 @@ import { sortBy } from '../../collections';
 import type { Verdict } from '../fields/verdict';
 import type { Doubt } from '../reading';
 import type { Amount, Sheet } from '../sheet';
+import { amountsFor } from './pairing';
 
 /** Why an amount may be the patient's total. */
 export interface Evidence {
@@ -10,13 +11,25 @@ export interface Evidence {
   isLabelled: boolean;
   /** It stands where the form puts that total, among the other amounts. */
   isInPlace: boolean;
-  /** What the form's arithmetic says: it gives this amount, or this once rounded down, or another, or nothing. */
-  sums: 'exact' | 'rounded' | 'disagree' | 'unknown';
+  /**
+   * The form's arithmetic gives this amount (`exact`), or this once `rounded` down. Where it gives another,
+   * it may `disagree` from cells that are proven right, or be `unmatched` from cells that may be misread.
+   */
+  sums: 'exact' | 'rounded' | 'unknown' | 'unmatched' | 'disagree';
   /** How often it is printed again as the money due or paid. */
   repeats: number;
 }
 
-const WEIGHTS = { label: 3, place: 1.5, repeat: 1, exact: 3.5, rounded: 3, unknown: 0, disagree: -2 };
+const WEIGHTS = {
+  label: 3,
+  place: 1.5,
+  repeat: 1,
+  exact: 3.5,
+  rounded: 3,
+  unknown: 0,
+  unmatched: -0.5,
+  disagree: -2,
+};
 const MOST_REPEATS = 2;
 /** The lead over the next amount that leaves no doubt. */
 const CLEAR_LEAD = 1.5;
@@ -28,9 +41,17 @@ export function weighEvidence(sheet: Sheet, evidence: readonly Evidence[]): Verd
   );
   const others = [...ranked.map((each) => each.amount), ...largestFirst(sheet)];
   const [best] = ranked;
-  if (!best) return { chosen: others[0], doubt: others[0] ? 'largestAmount' : 'notFound', others };
+  if (!best) return { ...guess(sheet), others };
   const rival = ranked.find((each) => each.amount.value !== best.amount.value);
   return { chosen: best.amount, doubt: doubtOf(best, rival), others };
+}
+
+/** The co-payment is the whole of most small bills. The largest amount is usually the total cost. */
+function guess(sheet: Sheet): Pick<Verdict<number, Amount>, 'chosen' | 'doubt'> {
+  const [copayment] = sheet.labelsFor('gridRow').length > 0 ? [] : amountsFor(sheet, 'copayment');
+  if (copayment) return { chosen: copayment, doubt: 'unconfirmed' };
+  const [largest] = largestFirst(sheet);
+  return { chosen: largest, doubt: largest ? 'largestAmount' : 'notFound' };
 }
 
 /** Amounts with a thousands separator come first: a bare number may be a code. */
@@ -52,6 +73,7 @@ function doubtOf(best: Evidence, rival: Evidence | undefined): Doubt | null {
   const { isLabelled, isInPlace, sums, repeats } = best;
   if (sums === 'disagree') return 'sumsDisagree';
   if (rival && scoreOf(best) - scoreOf(rival) < CLEAR_LEAD) return 'severalCandidates';
+  if (isLabelled && sums === 'unmatched') return repeats >= MOST_REPEATS ? null : 'sumsDisagree';
   if (isLabelled) return sums !== 'unknown' || repeats > 0 ? null : 'unconfirmed';
   if (sums === 'exact') return isInPlace || repeats > 0 ? null : 'noLabel';
   return sums === 'rounded' && isInPlace && repeats > 0 ? null : 'noLabel';

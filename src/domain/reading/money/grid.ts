@@ -27,6 +27,7 @@ type Line = [Amount, ...Amount[]];
 /** In heights of the text. The last row is taller than the others. */
 export const SAME_ROW = 0.45;
 const SAME_LAST_ROW = 0.7;
+const AFTER_TWO_ZEROS = /(?:^|\s)0\s0\s$/;
 
 export function readGrid(sheet: Sheet, amounts: readonly Amount[], cost: Amount | undefined): Grid {
   const lines = linesOf(amounts);
@@ -48,7 +49,9 @@ export function readGrid(sheet: Sheet, amounts: readonly Amount[], cost: Amount 
     last?.[1]?.right ?? (heading ? Infinity : 0),
   );
   const toRow = (first: Amount, cells: readonly Amount[]): GridRow => {
-    const insured = cells.slice(0, 2).filter((cell) => cell.left < insuredEdge);
+    const insured = cells
+      .slice(0, 2)
+      .filter((cell) => cell.left < insuredEdge && !AFTER_TWO_ZEROS.test(cell.row.text.slice(0, cell.start)));
     const [copayment = 0, insurerShare = 0] = insured.length === 2 ? insured.map((cell) => cell.value) : [];
     return { first, copayment, insurerShare, uninsured: sumOf(cells.slice(insured.length)) };
   };

@@ -89,7 +89,8 @@ function checkSums(value: number, results: readonly number[], { totals, addsUp }
   if (fit) return fit;
   // Some vendors round only the co-payment.
   if (totals?.copayment && roundingsOf(totals.copayment).includes(value - totals.uninsured)) return 'rounded';
+  if (results.length === 0) return 'unknown';
   return addsUp && results.every((result) => Math.abs(result - value) > MAX_ROUNDING)
     ? 'disagree'
-    : 'unknown';
+    : 'unmatched';
 }

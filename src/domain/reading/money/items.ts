@@ -1,10 +1,11 @@
 import { groupBy, sumBy } from '../../collections';
 import type { Part } from '../../model/document';
 import { nearest } from '../layout/neighbours';
+import { findInRows, type Printed } from '../layout/rows';
 import { isRightOf, linesApart, type Spot } from '../layout/spot';
 import type { Label, Sheet } from '../sheet';
+import { cleanText } from '../text/clean';
 import { findWords, vocabularyOf } from '../text/find-words';
-import { syllablesOf } from '../text/hangul';
 import { isInSentence } from '../text/prose';
 import { SAME_ROW, type Grid, type GridRow } from './grid';
 import { MAX_ROUNDING } from './sums';
@@ -16,6 +17,7 @@ interface Heading extends Spot {
 
 /** Rooms of one, two or three beds. 1 is often read as a bar or a bracket. */
 const FEW_BEDS = /[123lI|[\]]\s?$/;
+const ROUND_PRICE = 1_000;
 const MOST_HEADINGS = 24;
 
 /** The rows of the grid that the plan treats differently, each with what the patient paid for it. */
@@ -24,7 +26,7 @@ export function itemParts(
   grid: Grid,
   excludedWords: readonly string[],
   roomDays: number,
-): Part[] {
+): { part: Part; isSure: boolean }[] {
   const room: Part = { category: 'upgradedRoom', amount: 0, roomDays };
   const herbal: Part = { category: 'herbal', amount: 0 };
   const headings: Heading[] = [
@@ -39,11 +41,9 @@ export function itemParts(
   const isReadRight = checkAgainstTotals(grid);
   return [...rowsByPart].flatMap(([part, rows]) => {
     // A shared room's insured cost is ordinary care: only the surcharge is an upgrade.
-    const amount = sumBy(
-      rows.filter(isReadRight),
-      (row) => row.uninsured + (part === room ? 0 : row.copayment),
-    );
-    return part && amount > 0 ? [{ ...part, amount }] : [];
+    const counted = part === room ? rows.map((row) => ({ ...row, copayment: 0 })) : rows;
+    const amount = sumBy(counted, (row) => row.copayment + row.uninsured);
+    return part && amount > 0 ? [{ part: { ...part, amount }, isSure: counted.every(isReadRight) }] : [];
   });
 }
 
@@ -53,16 +53,21 @@ function offsetOf(heading: Spot, { first }: GridRow): number {
 }
 
 function excludedHeadings(sheet: Sheet, words: readonly string[]): Heading[] {
-  const vocabulary = vocabularyOf(
-    Object.fromEntries(words.map((word) => [word, syllablesOf(word.normalize('NFC'))])),
-  );
-  const found = sheet.rows
-    .flatMap((row) => findWords(row, vocabulary))
-    .filter((word) => (word.isExact || word.spelling.length > 2) && !isInSentence(word));
-  return [...groupBy(found, (word) => word.value)].flatMap(([item, places]) => {
+  return words.flatMap((item) => {
     const part: Part = { category: 'uncovered', amount: 0, reason: 'excludedItem', item };
-    return places.map((place) => ({ ...place, part }));
+    return placesOf(sheet, item).flatMap((place) => (isInSentence(place) ? [] : [{ ...place, part }]));
   });
+}
+
+/** Only a Korean word of three syllables or more can be told from others once it is misread. */
+function placesOf({ rows }: Sheet, word: string): Printed<unknown>[] {
+  const letters = cleanText(word).replace(/[^가-힣A-Za-z0-9]/g, '');
+  if (/^[가-힣]{3,}$/.test(letters)) {
+    const vocabulary = vocabularyOf({ word: letters });
+    const anySyllable = new RegExp(`[${letters}]`);
+    return rows.filter((row) => anySyllable.test(row.text)).flatMap((row) => findWords(row, vocabulary));
+  }
+  return letters ? findInRows(rows, new RegExp(letters.split('').join('[ .·-]*'), 'gi'), () => word) : [];
 }
 
 function roomLabels(sheet: Sheet): Label[] {
@@ -70,14 +75,15 @@ function roomLabels(sheet: Sheet): Label[] {
   return [...sheet.labelsFor('privateRoom'), ...small];
 }
 
-/** A row's digits are right where its columns add up. Failing that, a clearly read round price will do. */
+/** A row's digits are right where its columns add up. Without proven totals, a clear round price will do. */
 function checkAgainstTotals({ items, totals, addsUp }: Grid): (row: GridRow) => boolean {
-  const isBalanced = (column: 'copayment' | 'uninsured') =>
-    totals !== undefined && Math.abs(sumBy(items, (row) => row[column]) - totals[column]) <= MAX_ROUNDING;
-  const [copayments, uninsured] = [isBalanced('copayment'), isBalanced('uninsured')];
-  const most = addsUp && totals ? totals.uninsured : Infinity;
-  return (row) => {
-    const isPlausible = !row.first.isDoubtful && row.uninsured % 100 === 0 && row.uninsured <= most;
-    return (row.copayment === 0 || copayments) && (uninsured || isPlausible);
+  const shortfall = (column: 'copayment' | 'uninsured') =>
+    (totals?.[column] ?? Infinity) - sumBy(items, (row) => row[column]);
+  const copaymentsAddUp = Math.abs(shortfall('copayment')) <= MAX_ROUNDING;
+  const uninsuredAddUp = shortfall('uninsured') === 0;
+  return ({ first, copayment, uninsured }) => {
+    if (copayment > 0 && !copaymentsAddUp) return false;
+    if (uninsuredAddUp || uninsured === 0 || uninsured === totals?.uninsured) return true;
+    return !addsUp && !first.isDoubtful && uninsured % ROUND_PRICE === 0;
   };
 }

@@ -8,13 +8,15 @@ import { largestFirst, weighEvidence } from './evidence';
 import { hospitalEvidence, readHospitalBill } from './hospital-bill';
 import { itemParts } from './items';
 import { amountsFor } from './pairing';
-import { pharmacyEvidence } from './pharmacy-bill';
+import { shortBillEvidence } from './short-bill';
 
 export interface Money {
   patientPaid: Verdict<number>;
   parts: Part[];
   alreadyPaid?: number;
 }
+
+const FEW_ITEMS = 3;
 
 export function readMoney(
   sheet: Sheet,
@@ -30,16 +32,20 @@ export function readMoney(
     ];
     return { patientPaid: { doubt: form === 'unknown' ? 'notFound' : null, others }, parts: [] };
   }
-  const bill = form === 'hospitalReceipt' ? readHospitalBill(sheet) : undefined;
-  const patientPaid = weighEvidence(sheet, bill ? hospitalEvidence(sheet, bill) : pharmacyEvidence(sheet));
+  const isFullForm =
+    form === 'hospitalReceipt' &&
+    (sheet.labelsFor('patientTotal', 'alreadyPaid').length > 0 ||
+      sheet.labelsFor('gridRow').length > FEW_ITEMS);
+  const bill = isFullForm ? readHospitalBill(sheet) : undefined;
+  const patientPaid = weighEvidence(sheet, bill ? hospitalEvidence(sheet, bill) : shortBillEvidence(sheet));
   const total = patientPaid.chosen;
   if (!total || patientPaid.doubt === 'largestAmount') return { patientPaid, parts: [] };
 
   const { alreadyPaid, notPaid } = readDeductions(sheet, total, patientPaid.doubt === null);
-  const parts = [...(bill ? itemParts(sheet, bill.grid, excludedWords, roomDays) : []), ...notPaid];
-  return {
-    patientPaid,
-    alreadyPaid,
-    parts: sumBy(parts, (part) => part.amount) <= total.value ? parts : notPaid,
-  };
+  const items = bill ? itemParts(sheet, bill.grid, excludedWords, roomDays) : [];
+  const sure = items.filter((item) => item.isSure).map((item) => item.part);
+  const proposed = sumBy([...sure, ...notPaid], (part) => part.amount) <= total.value ? sure : [];
+  // An item that is seen but left out would be claimed in full, so the user has to look.
+  const doubt = patientPaid.doubt ?? (proposed.length < items.length ? 'sumsDisagree' : null);
+  return { patientPaid: { ...patientPaid, doubt }, alreadyPaid, parts: [...proposed, ...notPaid] };
 }

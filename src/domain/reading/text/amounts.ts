@@ -7,13 +7,12 @@ export interface Amount extends Printed<number> {
 }
 
 /** 12,300 or 12.300. One more digit may follow: the circled number of the next cell. */
-const GROUPED = '[1-9]\\d{0,2}(?: ?[,.]{1,2} ?\\d{3}){1,2}(?!\\d\\d|[,.]\\d)';
-const BARE = '(?:[1-9]\\d{1,7}|0)(?![\\d+)]|[,.]\\d)';
-/** Pieces of dates, times, phone numbers, codes and formulas. */
-const NOT_AFTER = '(?<![\\d+제A-Za-z]|\\d[-.,:/~])';
-/** The same, and counts: years, months, days, times, ages, beds, floors, articles, tablets, doses. */
-const NOT_BEFORE = '(?![-:/~]\\d|[년월일회세인호층조정%]|m[glLm])';
-const AMOUNT = new RegExp(`${NOT_AFTER}(?:${GROUPED}|${BARE})${NOT_BEFORE}`, 'g');
+const GROUPED = /(?<!\d[,.]?)[1-9]\d{0,2}(?: ?[,.]{1,2} ?\d{3}){1,2}(?!\d\d|[,.]\d|m[glL])/;
+/** 12300, unless it is a piece of a date, a time, a phone number, a code or a formula. */
+const BARE = /(?<![\w+제]|\d[-.,:/~])(?:[1-9]\d{1,7}|0)(?![\w+)%]|[-.,:/~][\d*])/;
+/** Years, months, days, times, ages, beds, rooms, floors, articles, tablets. */
+const UNITS = '[년월일회세인호층조정]';
+const AMOUNT = new RegExp(`${GROUPED.source}|${BARE.source}(?!${UNITS})`, 'g');
 
 export function findAmounts(rows: readonly Row[]): Amount[] {
   return findInRows(rows, AMOUNT, ([text]) => Number(text.replace(/\D/g, ''))).map((amount) => ({

@@ -7,9 +7,9 @@ import { largestFirst, type Evidence } from './evidence';
 import { fitOf, startAddingUpTo, sumOf } from './sums';
 
 /**
- * A pharmacy receipt lists the total cost, the co-payment, the insurer's share and the uninsured cost, and
- * then the money taken. On a medicine bag these are printed over the form and drift off their rows, so they
- * are told apart by their order and their sum.
+ * A pharmacy's receipt, or a clinic's short one, lists the total cost, the co-payment, the insurer's share
+ * and the uninsured cost, and then the money taken. On a medicine bag these are printed over the form and
+ * drift off their rows, so they are told apart by their order and their sum.
  */
 interface Breakdown {
   cost: Amount;
@@ -24,7 +24,7 @@ const UNIT = 10;
 /** In heights of the text. On a strip the amount can be under its label. */
 const DRIFT = { above: 1.2, below: 1.8, gap: 20 };
 
-export function pharmacyEvidence(sheet: Sheet): Evidence[] {
+export function shortBillEvidence(sheet: Sheet): Evidence[] {
   const amounts = largestFirst(sheet).slice(0, MOST_CANDIDATES);
   const [breakdown] = amounts.flatMap((cost) => breakdownUnder(sheet, cost) ?? []);
   const taken = amounts.filter(
@@ -34,8 +34,10 @@ export function pharmacyEvidence(sheet: Sheet): Evidence[] {
   const beside = (labels: readonly Spot[]) =>
     labels.flatMap((label) => nearest(taken, (amount) => driftFrom(label, amount)) ?? []);
   const labelled = beside(sheet.labelsFor('received', 'sum', 'patientTotal', 'due'));
-  const [cost] = breakdown ? [breakdown.cost] : [...beside(sheet.labelsFor('medicineCost')), ...amounts];
-  const column = cost ? [cost, ...columnUnder(sheet, cost)] : [];
+  const [cost] = breakdown ? [breakdown.cost] : beside(sheet.labelsFor('medicineCost', 'totalCost'));
+  const column = cost
+    ? [cost, ...columnUnder(sheet, cost)]
+    : amounts.slice(0, 1).flatMap((largest) => columnThrough(sheet, largest));
   const owed = breakdown ? patientShares(breakdown) : [];
   const candidates = unique([
     ...labelled,
@@ -67,15 +69,16 @@ function patientShares({ shares }: Breakdown): number[] {
 }
 
 /** With one row misread, one of two sums is left: the cost less the insurer's share, or the two other shares. */
-function checkPartly(amount: Amount, [cost, ...rest]: readonly Amount[]): Evidence['sums'] {
-  const shares = rest
-    .slice(0, SHARES)
-    .filter((share) => share.y < amount.y)
-    .map((share) => share.value);
-  const holds = shares.some(
-    (share, at) => share + amount.value === cost?.value || shares.includes(amount.value - share, at + 1),
+function checkPartly(amount: Amount, column: readonly Amount[]): Evidence['sums'] {
+  const above = column
+    .slice(0, 1 + SHARES)
+    .filter((each) => each.y < amount.y)
+    .map((each) => each.value);
+  const holds = above.some(
+    (share, at) =>
+      (at > 0 && above[0] === share + amount.value) || above.includes(amount.value - share, at + 1),
   );
-  return holds && rest.indexOf(amount) !== 1 ? 'exact' : 'unknown';
+  return holds && above.length >= SHARES ? 'exact' : 'unknown';
 }
 
 function driftFrom(label: Spot, amount: Spot): number {
