@@ -6,15 +6,15 @@ import type { Label, Sheet } from '../sheet';
 
 /** Other papers are matched by these marks and nobody checks them, so each is left out unless it is sure. */
 
-const BUSINESS_NUMBER = /(?<![\d-])(\d{3})[ ~-]{0,3}(\d{2})[ ~-]{0,3}(\d{5})(?![\d-])/g;
+const BUSINESS_NUMBER = /(?<!\d-?)(\d{3})[ -]{0,3}(\d{2})[ -]{0,3}(\d{5})(?!-?\d)/g;
 const CHECK_WEIGHTS = [1, 3, 7, 1, 3, 7, 1, 3, 5];
 
-const SERIAL = /(?<![\w*,.-])[A-Z]{0,2}\d{3,}(?: ?- ?\d+){0,2}(?![\w*-]|[,.]\d| ?년)/g;
+const SERIAL = /(?<![\w*][ ,.~-]{0,3})[A-Z]{0,2}\d{3,}(?: ?- ?\d+){0,2}(?![ ,.~-]{0,3}[\w*년])/g;
 const DATE = /^\d{4}-\d\d-\d\d$/;
 
 /** The family names of nearly everyone in Korea. */
 const FAMILY_NAMES =
-  '김이박최정강조윤장임한오서신권황안송전홍유류고문양손배백허남심노하곽성차주우구나라민진지엄채원천방공현함변염여추도소석선설마길연위표명기반왕금옥육인맹제모탁국어은편용예봉경사부가복태목형피두감호계음빈동온범승상시간독갈견당화창옹림';
+  '김이박최정강조윤장임한오서신권황안송전홍유류고문양손배백허남심노하곽성차주우구나라민진지엄채원천방공현함변염여추도소석선설마길연위표명기반왕금옥육인맹제모탁국어은편용예봉경';
 /** Two to four syllables, of which some may be hidden, and then perhaps 님 (Mr, Ms) or details in brackets. */
 const PERSON = new RegExp(`^([${FAMILY_NAMES}][가-힣*○]{1,3}?)(?:님|귀하)?(?:\\(|$)`);
 

@@ -55,8 +55,11 @@ export function readGrid(sheet: Sheet, amounts: readonly Amount[], cost: Amount 
     const [copayment = 0, insurerShare = 0] = insured.length === 2 ? insured.map((cell) => cell.value) : [];
     return { first, copayment, insurerShare, uninsured: sumOf(cells.slice(insured.length)) };
   };
+  const top = sheet.labelsFor('copayment')[0]?.y ?? -Infinity;
   return {
-    items: lines.filter(([first]) => !last || first.y < last[0].y).map((line) => toRow(line[0], line)),
+    items: lines
+      .filter(([first]) => first.y > top && first.y < (last?.[0].y ?? Infinity))
+      .map((line) => toRow(line[0], line)),
     totals: last && totals && toRow(last[0], totals),
     addsUp: proven !== undefined,
   };

@@ -37,7 +37,13 @@ export function readHospitalBill(sheet: Sheet): HospitalBill {
     amountsFor(sheet, 'totalCost').find((amount) => column.includes(amount)) ??
     maxBy(above, (amount) => amount.value);
   const summary = column.slice(column.indexOf(cost ?? top)).slice(0, LONGEST_SUMMARY);
-  const inGrid = sheet.amounts.filter((amount) => amount.right < inner.right && !summary.includes(amount));
+  const edge = Math.min(
+    inner.right,
+    ...sheet
+      .labelsFor('totalCost', 'patientTotal', 'due')
+      .map((label) => (item && isRightOf(item, label) ? (label.left + label.right) / 2 : Infinity)),
+  );
+  const inGrid = sheet.amounts.filter((amount) => amount.left < edge && !summary.includes(amount));
   return { grid: readGrid(sheet, inGrid, cost), summary, cost };
 }
 
@@ -48,7 +54,7 @@ export function hospitalEvidence(sheet: Sheet, bill: HospitalBill): Evidence[] {
   const [due] = amountsFor(sheet, 'due');
   const discount = sumOf(amountsFor(sheet, 'discount').slice(0, 1));
   const deducted = discount + sumOf(amountsFor(sheet, 'alreadyPaid').slice(0, 1));
-  return unique([...labelled, ...bill.summary]).map((amount) => {
+  const evidence = unique([...labelled, ...bill.summary]).map((amount): Evidence => {
     const isLabelled = labelled.includes(amount);
     const copies = columnUnder(sheet, amount).filter((other) => other.value === amount.value);
     // Some vendors take a discount off before this total.
@@ -61,6 +67,14 @@ export function hospitalEvidence(sheet: Sheet, bill: HospitalBill): Evidence[] {
       repeats: copies.length + Number(deducted > 0 && amount.value - deducted === due?.value),
     };
   });
+  // Where its own cell is misread, the total can be worked back from the money due.
+  const value = (due?.value ?? 0) + deducted;
+  const sums = fitOf(value, shares);
+  if (!due || !sums || evidence.some(({ amount }) => amount.value === value)) return evidence;
+  return [
+    ...evidence,
+    { amount: { ...(labelled[0] ?? due), value }, isLabelled: false, isInPlace: false, sums, repeats: 0 },
+  ];
 }
 
 /** The patient's total comes straight after the total cost or, on the 2024 form, after the insurer's total. */

@@ -11,6 +11,8 @@ const COMMON_NOUN = new RegExp(`^(?:.?종합|일반|병)?${ENDING}+$`);
 const ANY_ENDING = new RegExp(ENDING);
 /** After "clinic", "hospital" or "pharmacy", a few more letters are a seal's or the owner's. */
 const TRAILER = /(?<=..(?:의원|병원|약국))(?: ?[^은는을를에의 ]| \S{2,3})$/;
+/** What a seal hides after a specialty is nearly always 의원 (clinic). */
+const SMUDGED_CLINIC = new RegExp(`^(.+(?:${SPECIALTIES.join('|')})).{1,6}$`);
 const KNOWN_WORDS = [...ENDINGS, ...COMMON_WORDS];
 
 /** How much misreading an ending of 0, 1, 2… syllables may have and still be put right. */
@@ -37,7 +39,8 @@ export function isPharmacyName(name: string): boolean {
 export function nameIn(text: string): { name: string; isMended: boolean } {
   const tidy = tidyName(text);
   const asRead = endsLikeName(tidy) ? tidy : tidy.replace(TRAILER, '');
-  const name = asRead.endsWith('과의') ? asRead : mendEnding(asRead);
+  const mended = asRead.endsWith('과의') ? asRead : mendEnding(asRead);
+  const name = endsLikeName(mended) ? mended : mended.replace(SMUDGED_CLINIC, '$1의원');
   return { name, isMended: name !== asRead };
 }
 

@@ -7,7 +7,7 @@ export function cleanText(text: string): string {
   return text
     .normalize('NFC')
     .replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'))
-    .replace(/[‐–—−]/g, '-')
+    .replace(/~?[-‐–—−]~?/g, '-')
     .replace(NUMBER, (number) => number.replace(/[Oo]/g, '0').replace(/[lI]/g, '1'))
     .trim();
 }

@@ -16,7 +16,11 @@ const DATED_SERIAL = /(?<!\d)(20\d\d)(\d\d)(\d\d)(?=\s?-?\s?\d{3,6}(?!\d))/g;
 
 const LOOK_ALIKE_DIGITS = ['06', '08', '09', '17', '38', '56', '68', '89'];
 
+/** 2024-03-1 has lost a digit. */
+const CUT_SHORT = /[-./]0\d[-./]\d$/;
+
 function toDate(match: RegExpExecArray): IsoDate | null {
+  if (CUT_SHORT.test(match[0])) return null;
   const [year = 0, month = 0, day = 0] = match.slice(1).filter(Boolean).map(Number);
   return dateFromParts(2000 + (year % 100), month, day);
 }
