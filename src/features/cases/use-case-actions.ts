@@ -1,0 +1,99 @@
+import type { CaseSummary } from '@/domain/cases/summary';
+import { mergeCases, moveDocument, regroupDocument, splitAll, splitDocument } from '@/domain/changes/cases';
+import type { Change } from '@/domain/changes/change';
+import { deleteCase, deleteDocument } from '@/domain/changes/documents';
+import { refusalOf } from '@/domain/changes/refusal';
+import { markSubmitted, reopenCase } from '@/domain/changes/submissions';
+import { estimateShift } from '@/domain/claims/estimate-shift';
+import type { Document } from '@/domain/model/document';
+import type { Ledger } from '@/domain/model/ledger';
+import { rowOf } from '@/domain/model/rows';
+import { caseActionsText } from '@/i18n/case-actions';
+import { common } from '@/i18n/common';
+import { formats } from '@/i18n/formats';
+import { useText } from '@/i18n/language';
+import { terms } from '@/i18n/terms';
+import { useDialog, type Dialog } from '@/ui/use-dialog';
+
+import { useApp } from '../shell/use-app';
+import { useNames } from './use-names';
+
+/** Each asks first where it should, and offers an undo. It rejects where the rules refuse it. */
+export interface CaseActions {
+  merge(source: CaseSummary, target: CaseSummary): Promise<void>;
+  move(document: Document, target: CaseSummary): Promise<void>;
+  regroup(document: Document): Promise<void>;
+  split(document: Document): Promise<void>;
+  splitAll(summary: CaseSummary): Promise<void>;
+  deleteCase(summary: CaseSummary): Promise<void>;
+  deleteDocument(document: Document): Promise<void>;
+  submit(summary: CaseSummary): Promise<void>;
+  reopen(summary: CaseSummary): Promise<void>;
+}
+
+type Confirmation = Parameters<Dialog['confirm']>[0];
+type Deed = keyof typeof caseActionsText.en.done;
+
+export function useCaseActions(): CaseActions {
+  const { ledger, clock } = useApp();
+  const dialog = useDialog();
+  const names = useNames();
+  const text = useText(caseActionsText);
+  const { lacks } = useText(terms);
+  const { won } = useText(formats);
+  const deletion = { action: useText(common).delete, destructive: true };
+
+  const perform = async (deed: Deed, change: Change, confirmation?: Confirmation | null): Promise<void> => {
+    if (confirmation) {
+      // Nobody should agree to something only to hear that it cannot be done.
+      const refusal = refusalOf(ledger.current, change);
+      if (refusal) throw refusal;
+      if (!(await dialog.confirm(confirmation))) return;
+    }
+    const undoMessage = (before: Ledger, after: Ledger): string => {
+      const { from, to } = estimateShift(before, after, clock.today);
+      if (from !== to) return `${text.done[deed]}\n${text.estimateChanged(won(from), won(to))}`;
+      return deed === 'merge' ? `${text.done.merge}\n${text.estimateUnchanged}` : text.done[deed];
+    };
+    await ledger.apply(change, { undoMessage });
+  };
+
+  const acrossPeople = (moved: readonly Document[], to: CaseSummary, action: string): Confirmation | null => {
+    const stranger = moved.find((document) => document.personId !== to.personId);
+    if (!stranger) return null;
+    const from = rowOf(ledger.current.people, stranger.personId);
+    return { ...text.acrossPeople(from.label, to.person.label), action };
+  };
+
+  return {
+    merge: (source, target) =>
+      perform(
+        'merge',
+        mergeCases(source.id, target.id),
+        acrossPeople(source.documents, target, text.mergeAnyway),
+      ),
+    move: (document, target) =>
+      perform(
+        'move',
+        moveDocument(document.id, target.id),
+        acrossPeople([document], target, text.moveAnyway),
+      ),
+    regroup: ({ id }) => perform('move', regroupDocument(id)),
+    split: ({ id }) => perform('split', splitDocument(id)),
+    splitAll: ({ id }) => perform('splitAll', splitAll(id)),
+    deleteCase: (summary) =>
+      perform('deleteCase', deleteCase(summary.id), {
+        ...text.deleteCase(`${names.visit(summary)} · ${names.ofCase(summary)}`, summary.documents.length),
+        ...deletion,
+      }),
+    deleteDocument: (document) =>
+      perform('deleteDocument', deleteDocument(document.id), {
+        title: text.deleteDocument,
+        message: names.ofDocument(document),
+        ...deletion,
+      }),
+    submit: (summary) =>
+      perform('submit', markSubmitted([summary.id]), summary.lacks && text.submitDraft(lacks[summary.lacks])),
+    reopen: ({ id }) => perform('reopen', reopenCase(id)),
+  };
+}
