@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './dev/chromium';
+import { chromiumOptions, PHONE } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,14 +12,8 @@ export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 60_000 },
   use: {
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: 'en-US',
-    timezoneId: 'Asia/Seoul',
+    ...PHONE,
     actionTimeout: 60_000,
-    // It copies every model into the browser's cache. The offline tests allow it.
-    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: chromiumOptions(),
   },
