@@ -21,7 +21,9 @@ export function useAttempt(own?: Record<string, Explanation>): Attempt {
         return true;
       } catch (error) {
         const explanations: Record<string, Explanation> = { ...general, ...own };
-        await dialog.tell((error instanceof Failure && explanations[error.code]) || general.unexpected);
+        await dialog.tell(
+          (error instanceof Failure && explanations[(error as Failure).code]) || general.unexpected,
+        );
         return false;
       }
     },
