@@ -1,4 +1,7 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
 import { Failure, type StorageFailure } from '@/domain/failure';
+import type { Size } from '@/domain/geometry';
 import { strokePath } from '@/domain/masking/strokes';
 import type { MaskStroke } from '@/domain/model/page';
 import type { SkiaModule } from '@/platform/skia/types';
@@ -10,10 +13,11 @@ const JPEG_QUALITY = 90;
  * result without the paint.
  */
 export function burnStrokes(
-  { Skia, ImageFormat, PaintStyle, StrokeCap, StrokeJoin }: SkiaModule,
+  skia: SkiaModule,
   jpeg: Uint8Array,
   strokes: readonly MaskStroke[],
 ): Uint8Array<ArrayBuffer> {
+  const { Skia, ImageFormat } = skia;
   const owned: { dispose(): void }[] = [];
   const own = <Resource extends { dispose(): void }>(resource: Resource | null): Resource => {
     owned.unshift(required(resource));
@@ -27,25 +31,37 @@ export function burnStrokes(
     const surface = own(Skia.Surface.Make(size.width, size.height));
     const canvas = surface.getCanvas();
     canvas.drawImage(image, 0, 0);
-
-    const paint = own(Skia.Paint());
-    paint.setColor(Skia.Color('black'));
-    // Smoothed edges are partly see-through, and would leave a readable seam where two strokes meet.
-    paint.setAntiAlias(false);
-    paint.setStyle(PaintStyle.Stroke);
-    paint.setStrokeCap(StrokeCap.Round);
-    paint.setStrokeJoin(StrokeJoin.Round);
-    for (const stroke of strokes) {
-      // A pixel wider on each side, so that rounding never leaves out a pixel that counts as covered.
-      paint.setStrokeWidth(stroke.width * size.width + 2);
-      canvas.drawPath(own(Skia.Path.MakeFromSVGString(strokePath(stroke.points, size))), paint);
-    }
+    drawStrokes(skia, canvas, strokes, size);
 
     const snapshot = own(surface.makeImageSnapshot());
     return new Uint8Array(required(snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY)));
   } finally {
     for (const resource of owned) resource.dispose();
   }
+}
+
+/** Draws in an image's pixels, for the preview as for the masked copy. */
+export function drawStrokes(
+  { Skia, PaintStyle, StrokeCap, StrokeJoin }: SkiaModule,
+  canvas: SkCanvas,
+  strokes: readonly MaskStroke[],
+  image: Size,
+): void {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color('black'));
+  // Smoothed edges are partly see-through, and would leave a readable seam where two strokes meet.
+  paint.setAntiAlias(false);
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  for (const { points, width } of strokes) {
+    const path = required(Skia.Path.MakeFromSVGString(strokePath(points, image)));
+    // A pixel wider on each side, so that rounding never leaves out a pixel that counts as covered.
+    paint.setStrokeWidth(width * image.width + 2);
+    canvas.drawPath(path, paint);
+    path.dispose();
+  }
+  paint.dispose();
 }
 
 function required<Value>(value: Value | null): Value {

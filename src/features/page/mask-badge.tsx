@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import { maskStateOf } from '@/domain/masking/mask-state';
+import { maskStateOf, type MaskState } from '@/domain/masking/mask-state';
 import type { DocumentType } from '@/domain/model/document';
 import { useText } from '@/i18n/language';
 import { terms } from '@/i18n/terms';
@@ -26,8 +26,11 @@ export const MaskBadge = observer(function MaskBadge({
   id: string;
   type: DocumentType;
 }): ReactNode {
-  const words = useText(terms).maskState;
   const page = usePage(id);
-  const state = page ? maskStateOf(page, type) : 'clear';
-  return state !== 'clear' && <Badge label={words[state]} {...LOOKS[state]} />;
+  return page && <MaskStateBadge state={maskStateOf(page, type)} />;
 });
+
+export function MaskStateBadge({ state }: { state: MaskState }): ReactNode {
+  const words = useText(terms).maskState;
+  return state !== 'clear' && <Badge label={words[state]} {...LOOKS[state]} />;
+}

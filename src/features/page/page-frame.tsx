@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import type { Size } from '@/domain/geometry';
 import { useColors } from '@/ui/theme';
 
+import { useWheelZoom } from './use-wheel-zoom';
 import type { Zoom } from './use-zoom';
 
 export interface Fit {
@@ -42,19 +43,29 @@ export function PageFrame({
   );
 }
 
-interface ZoomedPageProps {
+interface PageLayerProps {
   zoom: Zoom;
   fitted: Size;
-  /** What one finger does besides moving the page. */
-  gesture: GestureType;
   children: ReactNode;
 }
 
-export function ZoomedPage({ zoom, fitted, gesture, children }: ZoomedPageProps): ReactNode {
+/** Holds what has the page's size and moves with it. */
+export function PageLayer({ zoom, fitted, children }: PageLayerProps): ReactNode {
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(zoom.gesture, gesture)}>
-      <View collapsable={false} style={styles.stage}>
-        <Animated.View style={[fitted, styles.page, zoom.style]}>{children}</Animated.View>
+    <View style={styles.layer}>
+      <Animated.View style={[fitted, zoom.style]}>{children}</Animated.View>
+    </View>
+  );
+}
+
+/** The top layer, which takes the touches. `gesture` is what one finger does besides moving the page. */
+export function ZoomedPage({ gesture, ...layer }: PageLayerProps & { gesture: GestureType }): ReactNode {
+  const stage = useRef<View>(null);
+  useWheelZoom(stage, layer.zoom);
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(layer.zoom.gesture, gesture)}>
+      <View ref={stage} collapsable={false} style={StyleSheet.absoluteFill}>
+        <PageLayer {...layer} />
       </View>
     </GestureDetector>
   );
@@ -62,6 +73,11 @@ export function ZoomedPage({ zoom, fitted, gesture, children }: ZoomedPageProps)
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  stage: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  page: { pointerEvents: 'none' },
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -27,6 +27,8 @@ export interface Zoom {
   style: AnimatedStyle<ViewStyle>;
   /** A point of the frame as fractions of the page. A worklet. */
   toPage(point: Point): Point;
+  /** Zooms about a point of the frame. A worklet. */
+  scaleBy(factor: number, about: Point): void;
   /** Moves in on a part of the page, or back out to the whole. */
   show(part: Rect | null): void;
 }
@@ -45,15 +47,23 @@ export function useZoom(frame: Size, page: Size, panFingers: 1 | 2): Zoom {
     [frame, page],
   );
 
-  const gesture = useMemo(() => {
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+  const scaleBy = useCallback(
+    (factor: number, about: Point) => {
+      'worklet';
       const from = view.get();
-      const scale = clamp(from.scale * scaleChange, 1, MAX_SCALE);
+      const scale = clamp(from.scale * factor, 1, MAX_SCALE);
       const growth = scale / from.scale - 1;
-      const x = from.x - (focalX - frame.width / 2 - from.x) * growth;
-      const y = from.y - (focalY - frame.height / 2 - from.y) * growth;
+      const x = from.x - (about.x - frame.width / 2 - from.x) * growth;
+      const y = from.y - (about.y - frame.height / 2 - from.y) * growth;
       view.set(withinFrame({ scale, x, y }));
-    });
+    },
+    [frame, view, withinFrame],
+  );
+
+  const gesture = useMemo(() => {
+    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
+      scaleBy(scaleChange, { x: focalX, y: focalY }),
+    );
     const pan = Gesture.Pan()
       .minPointers(panFingers)
       .averageTouches(true)
@@ -62,7 +72,7 @@ export function useZoom(frame: Size, page: Size, panFingers: 1 | 2): Zoom {
         view.set(withinFrame({ scale, x: x + changeX, y: y + changeY }));
       });
     return Gesture.Simultaneous(pinch, pan);
-  }, [frame, panFingers, view, withinFrame]);
+  }, [panFingers, scaleBy, view, withinFrame]);
 
   const toPage = useCallback(
     (point: Point): Point => {
@@ -96,5 +106,5 @@ export function useZoom(frame: Size, page: Size, panFingers: 1 | 2): Zoom {
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
-  return { view, gesture, style, toPage, show };
+  return { view, gesture, style, toPage, scaleBy, show };
 }

@@ -1,0 +1,1 @@
+export { MaskScreen as default } from '@/features/mask/mask-screen';
