@@ -1,4 +1,5 @@
-import type { Rules } from '../model/plan';
+import { planFor } from '../claims/plan-year';
+import { UNSET_RULES, type Rules } from '../model/plan';
 import { withoutRows, withRows } from '../model/rows';
 import type { Settings } from '../model/settings';
 import type { Change } from './change';
@@ -20,9 +21,14 @@ export function changeSettings(changed: Partial<Settings>): Change {
   };
 }
 
-/** Gives a plan year rules of its own. */
+/** Gives a plan year rules of its own, unless they are those that it already follows. */
 export function setRules(year: number, rules: Rules): Change {
-  return (ledger) => ({ ...ledger, plans: withRows(ledger.plans, [{ ...rules, id: String(year) }]) });
+  return (ledger) => {
+    const followed = planFor(ledger, year);
+    const names = Object.keys(UNSET_RULES) as (keyof Rules)[];
+    if (names.every((name) => rules[name] === followed?.[name])) return ledger;
+    return { ...ledger, plans: withRows(ledger.plans, [{ ...rules, id: String(year) }]) };
+  };
 }
 
 /** Lets a plan year follow another year's rules again. */
