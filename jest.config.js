@@ -2,7 +2,7 @@ const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
 
 /** Packages that ship only ES modules, which Jest has to transform. */
-const ESM = '@shopify|mobx|arktype|arkregex|@ark|@noble|p-limit|yocto-queue|@rn-primitives';
+const ESM = '@shopify|mobx|arktype|arkregex|@ark|@noble|image-meta|p-limit|yocto-queue|@rn-primitives';
 
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
 const PURE = ['src/domain', 'dev', 'plugins', 'scripts', 'bench'].map((folder) => `<rootDir>/${folder}/`);
@@ -26,6 +26,7 @@ function phone(os) {
       ...alias,
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
@@ -43,6 +44,7 @@ const pure = {
   testMatch: PURE.map((folder) => `${folder}**/*.test.ts`),
   modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'],
   moduleNameMapper: alias,
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM}|expo/virtual))`],
 };
 

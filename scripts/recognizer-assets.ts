@@ -34,6 +34,9 @@ export async function writeRecognizerAssets(publicDir: string): Promise<void> {
     outdir,
     bundle: true,
     format: 'esm',
+    splitting: true,
+    // The HEIC decoder asks for these only when it runs under Node.
+    external: ['fs', 'path', 'crypto', 'node:*'],
     minify: true,
   });
   await Promise.all(

@@ -3,11 +3,14 @@ import type { ReadingOptions } from '@/domain/reading/read-paper';
 import type { RecognizedPage } from '@/domain/recognition';
 import { prepareImage, scanImage, type Findings } from '@/jobs/scan';
 import { images } from '@/platform/images/index.web';
+import type { Jpeg } from '@/platform/images/types';
 import { recognizer } from '@/platform/recognizer/index.web';
 
 export interface ScannedImage extends Findings {
   /** What the recognizer saw, upright, with any ID number still in it. */
   page: RecognizedPage;
+  /** The upright JPEG that the app would keep. */
+  stored: Jpeg;
   imageHash: string;
 }
 
@@ -22,8 +25,8 @@ globalThis.scanDataUrl = async (url, options) => {
     // Called apart from the scan, which would pass a broken recognizer off as a page without text.
     const boxes = await recognizer.recognize(uri);
     const services = { images, recognizer: { recognize: () => Promise.resolve(boxes) } };
-    const { reading, idRegions, turn, imageHash } = await scanImage(services, { uri, ...size }, options);
-    return { reading, idRegions, turn, imageHash, page: turnPage({ ...size, boxes }, turn) };
+    const { upright, ...scan } = await scanImage(services, { uri, ...size }, options);
+    return { ...scan, stored: upright ?? { ...size, bytes }, page: turnPage({ ...size, boxes }, scan.turn) };
   } finally {
     URL.revokeObjectURL(uri);
   }

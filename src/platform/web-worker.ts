@@ -13,12 +13,16 @@ export function startWorker<Api>(name: 'images' | 'page' | 'paddle'): WebWorker<
   const worker = new Worker(`${WORKER_FOLDER}/${name}.worker.js`, { type: 'module' });
   const api = wrap<Api>(worker);
   const waiting = new Set<(error: Error) => void>();
+  let failure: Error | undefined;
   worker.addEventListener('error', (cause) => {
-    for (const reject of waiting) reject(new Error(`The ${name} worker failed`, { cause }));
+    cause.preventDefault();
+    failure = new Error(`The ${name} worker failed`, { cause });
+    for (const reject of waiting) reject(failure);
   });
   return {
     ask: (question) =>
       new Promise((resolve, reject) => {
+        if (failure) throw failure;
         waiting.add(reject);
         void question(api)
           .then(resolve, reject)

@@ -10,12 +10,21 @@ export async function withBitmap<Result>(
   task: (bitmap: ImageBitmap) => Result | Promise<Result>,
 ): Promise<Result> {
   const response = await fetch(uri);
-  const bitmap = await createImageBitmap(await response.blob());
+  const bitmap = await decode(await response.blob());
   try {
     return await task(bitmap);
   } finally {
     bitmap.close();
   }
+}
+
+/** Of the browsers only Safari decodes HEIC, in which iPhones save their photos. */
+function decode(file: Blob): Promise<ImageBitmap> {
+  return createImageBitmap(file).catch(async () => {
+    const { default: decodeHeic } = await import('heic-decode');
+    const { data, width } = await decodeHeic({ buffer: new Uint8Array(await file.arrayBuffer()) });
+    return createImageBitmap(new ImageData(data as ImageDataArray, width));
+  });
 }
 
 /** A white canvas of the given size, filled with the edited bitmap. */

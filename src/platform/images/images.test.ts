@@ -40,6 +40,14 @@ test('a transparent ground becomes white', async () => {
   expect(darkCornerOf(bytes)).toBe('top left');
 });
 
+test('a long screenshot keeps more pixels than a sheet', async () => {
+  disk.write(PHOTO, markedImage('PNG', { width: 100, height: 600 }));
+  expect(await images.toJpeg(PHOTO, { ...FULL, maxPixels: 20_000 })).toMatchObject({
+    width: 100,
+    height: 600,
+  });
+});
+
 test('grey pixels come scaled down, and nothing is left behind', async () => {
   disk.write(PHOTO, markedImage('JPEG'));
   const { pixels, ...size } = await images.toGrey(PHOTO, 600);

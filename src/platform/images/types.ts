@@ -12,7 +12,7 @@ export interface ImageEdit {
 }
 
 export interface Encoding {
-  /** Larger images are scaled down to this many pixels. Smaller ones keep their size. */
+  /** Larger images are scaled down to this many pixels, or up to three times as many if they are long. */
   maxPixels: number;
   /** From 0 to 1. */
   quality: number;

@@ -1,6 +1,7 @@
 import type { Size } from '@/domain/geometry';
 import type { GreyImage } from '@/domain/recognition';
 
+import { scaleToFit } from '../../images/pixels';
 import type { ColourImage, Models } from './models';
 
 /** The detector takes only sides that are a multiple of this. */
@@ -14,7 +15,7 @@ const RED_FADE = 0.7;
 
 /** The size at which the detector is shown a photo. */
 export function overviewSize({ width, height }: Size): Size {
-  const scale = Math.min(MAX_ENLARGEMENT, Math.sqrt(OVERVIEW_PIXELS / (width * height)));
+  const scale = Math.min(MAX_ENLARGEMENT, scaleToFit({ width, height }, OVERVIEW_PIXELS));
   const fit = (side: number): number => Math.max(1, Math.round((side * scale) / STRIDE)) * STRIDE;
   return { width: fit(width), height: fit(height) };
 }
