@@ -9,6 +9,13 @@ export interface Choice<Value> {
   label: string;
 }
 
+export function choicesOf<Value extends string>(
+  values: readonly Value[],
+  labels: Record<NoInfer<Value>, string>,
+): Choice<Value>[] {
+  return values.map((value) => ({ value, label: labels[value] }));
+}
+
 interface ChoicesProps<Value> {
   /** Read out by screen readers. */
   label: string;
@@ -20,7 +27,7 @@ interface ChoicesProps<Value> {
 /** One of a few values, all in view. */
 export function Choices<Value>({ label, choices, value, onChange }: ChoicesProps<Value>): ReactNode {
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <Row wrap role="radiogroup" aria-label={label} style={{ flexShrink: 1 }}>
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         return (

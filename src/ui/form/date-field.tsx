@@ -21,10 +21,12 @@ interface DateFieldProps<Form extends FieldValues> extends FieldProps<Form, IsoD
   today: IsoDate;
   /** Where the calendar opens while the field is empty. */
   near?: IsoDate | null;
+  /** For half a row: no weekday, and the icon only while the field is empty. */
+  brief?: boolean;
 }
 
 export function DateField<Form extends FieldValues>(props: DateFieldProps<Form>): ReactNode {
-  const { control, name, today, near, onFocus, ...frame } = props;
+  const { control, name, today, near, brief, onFocus, ...frame } = props;
   const text = useText(calendarText);
   const format = useText(formats);
   const { field, fieldState } = useController({ control, name });
@@ -32,7 +34,7 @@ export function DateField<Form extends FieldValues>(props: DateFieldProps<Form>)
   const date: IsoDate | null = field.value;
   const error = fieldState.error?.message;
   const box = useFieldBox({ error, warning: frame.warning, isFocused: isOpen });
-  const shown = date ? format.fullDate(date) : text.noDate;
+  const shown = date ? (brief ? format.date : format.fullDate)(date) : text.noDate;
 
   const open = (): void => {
     onFocus?.();
@@ -49,7 +51,7 @@ export function DateField<Form extends FieldValues>(props: DateFieldProps<Form>)
       <Touchable aria-label={`${frame.label}, ${shown}`} onPress={open} style={box}>
         <Row spread>
           <Text color={date ? 'ink' : 'inkSoft'}>{shown}</Text>
-          <Icon glyph={CalendarDays} color="inkSoft" size={20} />
+          {!(brief && date) && <Icon glyph={CalendarDays} color="inkSoft" size={20} />}
         </Row>
       </Touchable>
       {isOpen && (
