@@ -38,11 +38,15 @@ export const test = base.extend({
 
   finger: async ({ page }, provide) => provide(await Finger.on(page)),
 
-  /** `await openWith(builder, { path, pageFor })` starts the app on a LedgerBuilder's data. */
+  /** `await openWith(builder, { path, pageFor, drafts })` starts the app on a LedgerBuilder's data. */
   openWith: ({ page, server }, provide) =>
-    provide(async ({ ledger }, { path = '/', pageFor = () => undefined } = {}) => {
+    provide(async ({ ledger }, { path = '/', pageFor = () => undefined, drafts = [] } = {}) => {
       const plainPage = await seedPage(makePaper('briefHospital'));
-      await plant(page, server.url, await storedData(ledger, (document) => pageFor(document) ?? plainPage));
+      await plant(
+        page,
+        server.url,
+        await storedData(ledger, (document) => pageFor(document) ?? plainPage, drafts),
+      );
       await page.goto(path);
     }),
 });
