@@ -68,7 +68,7 @@ export function documentRules(
   problems: DocumentProblems,
   today: IsoDate,
 ): Type<(typed: TypedFields) => Out<DocumentFields>> {
-  const days = countField(problems, 1, MAX_ROOM_DAYS, 1);
+  const days = countField(problems, { unit: 'days', min: 1, max: MAX_ROOM_DAYS, whenEmpty: 1 });
   return type({
     personId: type('string | null').pipe(
       (id, context) => id ?? context.error({ message: problems.personRequired }),

@@ -37,7 +37,7 @@ export function partRules(
   problems: FieldProblems & { moreThanLeft: string },
   left: number,
 ): Type<(typed: TypedPart) => Out<Part>> {
-  const days = countField(problems, 1, MAX_ROOM_DAYS, 1);
+  const days = countField(problems, { unit: 'days', min: 1, max: MAX_ROOM_DAYS, whenEmpty: 1 });
   const name = textField(problems);
   return type({
     category: type.enumerated(...PART_CATEGORIES),

@@ -7,12 +7,19 @@ import { MAX_WON, parseWon } from './won';
 
 export { type };
 
+const COUNTS = {
+  months: /^(\d+)\s*(개월|달|months?)?$/i,
+  days: /^(\d+)\s*(일|days?)?$/i,
+  percent: /^(\d+)\s*%?$/,
+};
+type Unit = keyof typeof COUNTS;
+
 /** What the rules below say at a field. */
 export interface FieldProblems {
   required: string;
   notAnAmount: string;
   amountTooLarge: string;
-  outOfRange(min: number, max: number): string;
+  outOfRange(min: number, max: number, unit: Unit): string;
   tooLong(max: number): string;
   futureDate: string;
 }
@@ -31,18 +38,18 @@ export function wonField(problems: FieldProblems): Typed<number> {
   });
 }
 
-/** A small whole number, with or without its unit: 3, ３, 3개월 (months), 7일 (days), 80%. */
+/** A small whole number, with or without its unit: 3, ３, 3개월. Another unit is refused, not ignored. */
 export function countField(
   problems: FieldProblems,
-  min: number,
-  max: number,
-  whenEmpty?: number,
+  { unit, min, max, whenEmpty }: { unit: Unit; min: number; max: number; whenEmpty?: number },
 ): Typed<number> {
   return type('string').pipe((typed, context) => {
     const text = typed.normalize('NFKC').trim();
     if (text === '') return whenEmpty ?? context.error({ message: problems.required });
-    const count = Number(/^(\d+)\s*(개월|달|일|%|months?|days?|mb)?$/i.exec(text)?.[1]);
-    return count >= min && count <= max ? count : context.error({ message: problems.outOfRange(min, max) });
+    const count = Number(COUNTS[unit].exec(text)?.[1]);
+    return count >= min && count <= max
+      ? count
+      : context.error({ message: problems.outOfRange(min, max, unit) });
   });
 }
 

@@ -13,6 +13,6 @@ export function personForm(problems: FieldProblems & { nameTaken: string }, take
     label: textField(problems, { required: true }).pipe((label, context) =>
       taken.includes(label) ? context.error({ message: problems.nameTaken }) : label,
     ),
-    sharePercent: countField(problems, 0, 100, 100),
+    sharePercent: countField(problems, { unit: 'percent', min: 0, max: 100, whenEmpty: 100 }),
   });
 }

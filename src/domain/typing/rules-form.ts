@@ -42,14 +42,14 @@ export function rulesForm(
   return type({
     deductiblePerCase: won,
     annualLimit: won,
-    claimWindowMonths: countField(problems, 0, MAX_WINDOW_MONTHS, 0),
+    claimWindowMonths: countField(problems, { unit: 'months', min: 0, max: MAX_WINDOW_MONTHS, whenEmpty: 0 }),
     upgradedRoomDailyLimit: won,
     herbalAnnualLimit: won,
     requirePrescription: 'boolean',
     requireItemized: 'boolean',
     itemizedAbove: won,
     planYearStartMonth: '1 <= number.integer <= 12',
-    reminderLeadDays: countField(problems, 0, MAX_LEAD_DAYS),
+    reminderLeadDays: countField(problems, { unit: 'days', min: 0, max: MAX_LEAD_DAYS }),
     excludedWords: words,
   }).pipe(
     ({ requireItemized, itemizedAbove, planYearStartMonth, reminderLeadDays, excludedWords, ...rules }) => ({
