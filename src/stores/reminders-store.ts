@@ -29,15 +29,16 @@ export class RemindersStore {
   /** Reconciles now, after each change and on each return to the app. Returns a function that stops. */
   start(): () => void {
     const { claims, clock } = this.stores;
+    let hasAsked = false;
     return reaction(
-      () => ({
-        at: clock.lastTick,
-        hasDeadline: claims.deadlines.some(({ deadline }) => deadline >= clock.today),
-      }),
-      ({ hasDeadline }, previous) => {
-        const isFirstDeadline = hasDeadline && previous?.hasDeadline === false;
+      () => ({ at: clock.lastTick, deadlines: claims.deadlines }),
+      ({ deadlines }, previous) => {
+        // Permission is asked for once, after a change that leaves a deadline to remind of, never at launch.
+        const isChange = previous !== undefined && previous.deadlines !== deadlines;
+        const mayAsk = !hasAsked && isChange && deadlines.some(({ deadline }) => deadline >= clock.today);
+        hasAsked ||= mayAsk;
         // The badges show every deadline regardless, and the next change or return tries again.
-        this.reconcile({ mayAsk: isFirstDeadline }).catch(() => {});
+        this.reconcile({ mayAsk }).catch(() => {});
       },
       { fireImmediately: true },
     );
