@@ -1,4 +1,4 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { startApp } from '@/bootstrap';
 import { addDocument } from '@/domain/changes/documents';
@@ -6,6 +6,10 @@ import { peopleOf } from '@/domain/model/ledger';
 import { platform } from '@/platform';
 
 import { receipt } from '../../dev/seed/ledger-builder';
+import { whiteJpeg } from './pixels';
+
+// A limit for a hung test, far above what any wait takes.
+configure({ asyncUtilTimeout: 20_000 });
 
 const running = new Set();
 
@@ -28,20 +32,15 @@ export async function quit(app) {
 
 /** The whole app, on whatever an earlier `launch` stored. */
 export function renderApp(initialUrl = '/') {
-  const screen = renderRouter('./src/app', { initialUrl });
+  const rendered = renderRouter('./src/app', { initialUrl });
+  // The stores answer in their own time, as on a phone, and the tests wait for what shows.
   jest.useRealTimers();
-  return screen;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  return rendered;
 }
 
-export async function whiteJpeg(width = 60, height = 80) {
-  const { Skia, ImageFormat } = await platform.skia.load();
-  const surface = Skia.Surface.Make(width, height);
-  surface.getCanvas().clear(Skia.Color('white'));
-  return {
-    width,
-    height,
-    bytes: new Uint8Array(surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 90)),
-  };
+export async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 /** Stores a page and a made-up receipt on it, as Review's Save does. */
