@@ -3,8 +3,9 @@ import type { WorkedCase } from '../claims/work-out';
 import { unique } from '../collections';
 import type { IsoDate } from '../dates';
 import { deadlineOf, urgencyOf, type Urgency } from '../deadlines/deadline';
+import type { Case } from '../model/case';
 import type { Document, DocumentType } from '../model/document';
-import type { Ledger } from '../model/ledger';
+import { documentsByCase, type Ledger } from '../model/ledger';
 
 export type CaseStatus = 'draft' | 'ready' | 'submitted';
 
@@ -27,18 +28,20 @@ export function summarize(ledger: Ledger, worked: WorkedCase, today: IsoDate): C
   const { documents } = worked;
   const institutions = unique(documents.map((document) => document.institutionName).filter(Boolean));
   const deadline = deadlineOf(ledger, worked);
-  const known = { ...worked, institutions, deadline };
-  if (worked.submitted)
-    return { ...known, status: 'submitted', lacks: null, missingPapers: [], urgency: null };
+  const known = { ...worked, institutions, deadline, status: statusOf(ledger, worked) };
+  if (worked.submitted) return { ...known, lacks: null, missingPapers: [], urgency: null };
 
-  const lacks = lackOf(documents);
   return {
     ...known,
-    status: lacks ? 'draft' : 'ready',
-    lacks,
+    lacks: lackOf(documents),
     missingPapers: missingPapersOf(ledger, worked),
     urgency: deadline === null ? null : urgencyOf(deadline, today, ledger.settings.reminderLeadDays),
   };
+}
+
+export function statusOf(ledger: Ledger, { id, submitted }: Case): CaseStatus {
+  if (submitted) return 'submitted';
+  return lackOf(documentsByCase(ledger).get(id) ?? []) ? 'draft' : 'ready';
 }
 
 function lackOf(documents: readonly Document[]): CaseSummary['lacks'] {
