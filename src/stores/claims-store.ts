@@ -1,23 +1,40 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, observableRef, reaction } from 'mobx';
 
-import type { CaseSummary } from '@/domain/cases/summary';
+import { caseMatcher } from '@/domain/cases/search';
+import { statusOf, type CaseStatus, type CaseSummary } from '@/domain/cases/summary';
 import { estimateYear, type Estimate } from '@/domain/claims/estimate';
 import { planYearOf } from '@/domain/claims/plan-year';
 import { maxBy, sortBy, unique } from '@/domain/collections';
 import { openDeadlines, urgencyOf, type CaseDeadline } from '@/domain/deadlines/deadline';
+import type { Case } from '@/domain/model/case';
+import type { Ledger } from '@/domain/model/ledger';
+import { difference, rowOf } from '@/domain/model/rows';
 
 import type { ClockStore } from './clock-store';
 import type { LedgerStore } from './ledger-store';
 
+export interface CaseSearch {
+  /** Typed words look through every year. With none, the year on show is listed. */
+  query: string;
+  personId: string | null;
+  status: CaseStatus | null;
+}
+
 /** The live money and deadlines, derived from the ledger and today's date. */
 export class ClaimsStore {
+  /** The case that a document was last saved or moved into, until the list has shown it. */
+  arrival: { caseId: string } | null = null;
   private chosenYear: number | null = null;
 
   constructor(
     private readonly ledger: LedgerStore,
     private readonly clock: ClockStore,
   ) {
-    makeAutoObservable(this);
+    makeAutoObservable(this, { arrival: observableRef });
+    reaction(
+      () => ledger.current,
+      (after, before) => this.noteArrival(before, after),
+    );
   }
 
   /** The plan year on show. Until one is chosen: this year, or while that is empty the latest with cases. */
@@ -35,6 +52,20 @@ export class ClaimsStore {
 
   showYear(year: number): void {
     this.chosenYear = year;
+  }
+
+  forgetArrival(): void {
+    this.arrival = null;
+  }
+
+  private noteArrival(before: Ledger, after: Ledger): void {
+    const arrived = difference(before.documents, after.documents).changed.find(({ id, caseId, savedAt }) => {
+      const earlier = before.documents.get(id);
+      return earlier?.caseId !== caseId || earlier.savedAt !== savedAt;
+    });
+    if (!arrived) return;
+    this.arrival = { caseId: arrived.caseId };
+    this.chosenYear = planYearOf(after, rowOf(after.cases, arrived.caseId).serviceDate);
   }
 
   get estimate(): Estimate {
@@ -55,6 +86,23 @@ export class ClaimsStore {
     return this.estimateOf(planYearOf(this.ledger.current, found.serviceDate)).cases.find(
       ({ id }) => id === caseId,
     );
+  }
+
+  /** Latest first. */
+  search({ query, personId, status }: CaseSearch): Case[] {
+    const { current } = this.ledger;
+    const matches = caseMatcher(current, query, ({ id }) => this.summaryOf(id)?.figures.claim ?? 0);
+    const found = (query ? [...current.cases.values()] : this.estimate.cases).filter(
+      (each) =>
+        (!personId || each.personId === personId) &&
+        (!status || statusOf(current, each) === status) &&
+        matches(each),
+    );
+    return sortBy(
+      found,
+      (each) => each.serviceDate,
+      (each) => each.createdAt,
+    ).reverse();
   }
 
   get deadlines(): CaseDeadline[] {

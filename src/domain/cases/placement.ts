@@ -15,11 +15,6 @@ export function mismatchesOf(document: Document, claimCase: Case): Mismatch[] {
   return mismatches;
 }
 
-/** Whether anything would stay in the case once this document and its later pages have left. */
-export function canSplitOff({ id }: Document, caseDocuments: readonly Document[]): boolean {
-  return caseDocuments.some((other) => other.id !== id && other.continues !== id);
-}
-
 export function canSplitAll(caseDocuments: readonly Document[]): boolean {
   return caseDocuments.filter((document) => !document.continues).length > 1;
 }

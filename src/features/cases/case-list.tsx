@@ -1,38 +1,65 @@
-import { FlashList } from '@shopify/flash-list';
+import { LegendList } from '@legendapp/list/react-native';
 import { observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/ui/theme';
+import type { Subject } from '@/domain/cases/transfer';
 
-import { EstimateBanner } from '../estimate/estimate-banner';
 import { useApp } from '../shell/use-app';
 import { CaseCard } from './case-card';
-import type { Subject } from './subject';
-import { SubjectMenu } from './subject-menu';
+import type { CaseDrag } from './drag/case-drag';
+import { useBrowserGestures } from './drag/use-browser-gestures';
+import { ListFooter, ListHeader, ListHeading } from './list-parts';
+import { keyOf, listItemsOf, typeOf, type ListItem } from './list-items';
+import { useScrollToArrival } from './use-scroll-to-arrival';
 
-export const CaseList = observer(function CaseList(): ReactNode {
-  const { estimate } = useApp().claims;
+interface CaseListProps {
+  drag: CaseDrag;
+  onMenu(subject: Subject): void;
+}
+
+export const CaseList = observer(function CaseList({ drag, onMenu }: CaseListProps): ReactNode {
+  const { estimate, dueSoon } = useApp().claims;
+  const { list, view, onMetricsChange } = drag.surface;
   const [expanded] = useState(() => observable.set<string>());
-  const [menuSubject, setMenuSubject] = useState<Subject | null>(null);
+  const items = useMemo(() => listItemsOf(estimate.cases, dueSoon), [estimate, dueSoon]);
+  // The gesture belongs to the card that it began on, so that card must outlast any scrolling.
+  const heldId = drag.held?.summary.id;
+  const alwaysRender = useMemo(() => ({ keys: heldId ? [heldId] : [] }), [heldId]);
+  const onReady = useScrollToArrival(list);
+  useBrowserGestures(drag);
+
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) =>
+      typeof item === 'string' ? (
+        <ListHeading of={item} />
+      ) : (
+        <CaseCard summary={item} drag={drag} expanded={expanded} onMenu={onMenu} />
+      ),
+    [drag, expanded, onMenu],
+  );
+
   return (
-    <>
-      <FlashList
-        data={[...estimate.cases].reverse()}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<EstimateBanner estimate={estimate} />}
-        ListHeaderComponentStyle={styles.cell}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <CaseCard summary={item} expanded={expanded} onMenu={setMenuSubject} />
-          </View>
-        )}
+    <View ref={view} collapsable={false} style={styles.frame}>
+      <LegendList
+        ref={list}
+        data={items}
+        dataKey={estimate.year}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderItem}
+        recycleItems
+        alwaysRender={alwaysRender}
+        estimatedItemSize={112}
+        estimatedHeaderSize={240}
+        ListHeaderComponent={ListHeader}
+        ListFooterComponent={ListFooter}
+        onMetricsChange={onMetricsChange}
+        onReady={onReady}
       />
-      <SubjectMenu subject={menuSubject} onClose={() => setMenuSubject(null)} />
-    </>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ cell: { paddingHorizontal: space.lg, paddingVertical: space.xs } });
+const styles = StyleSheet.create({ frame: { flex: 1 } });

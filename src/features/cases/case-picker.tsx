@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { nearestFirst } from '@/domain/cases/placement';
 import type { CaseSummary } from '@/domain/cases/summary';
+import { transferOf, type Subject } from '@/domain/cases/transfer';
 import { serviceDateOf } from '@/domain/model/document';
 import { caseActionsText } from '@/i18n/case-actions';
 import { useText } from '@/i18n/language';
@@ -14,7 +15,6 @@ import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 
 import { useApp } from '../shell/use-app';
-import type { Subject } from './subject';
 import { useCaseActions } from './use-case-actions';
 import { useNames } from './use-names';
 
@@ -41,9 +41,10 @@ export const CasePicker = observer(function CasePicker({ subject, onClose }: Cas
     document ? serviceDateOf(document) : summary.serviceDate,
   );
   const shown = others.slice(0, shownCount).flatMap(({ id }) => claims.summaryOf(id) ?? []);
-  const choose = (target: CaseSummary): Promise<void> => {
+  const choose = (target: CaseSummary): unknown => {
+    const transfer = transferOf(subject, target);
     onClose();
-    return document ? actions.move(document, target) : actions.merge(summary, target);
+    return transfer && actions.transfer(transfer);
   };
 
   return (

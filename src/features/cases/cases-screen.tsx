@@ -5,9 +5,10 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Subject } from '@/domain/cases/transfer';
 import { casesText } from '@/i18n/cases';
 import { useText } from '@/i18n/language';
 import { Button, IconButton } from '@/ui/button';
@@ -16,13 +17,21 @@ import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 
+import { CaptureBar } from '../capture/capture-bar';
+import { QueueNotice } from '../capture/queue-notice';
 import { YearSelector } from '../estimate/year-selector';
 import { useApp } from '../shell/use-app';
 import { CaseList } from './case-list';
+import { CaseDrag } from './drag/case-drag';
+import { DragLayer } from './drag/drag-layer';
+import { SubjectMenu } from './subject-menu';
 
 export const CasesScreen = observer(function CasesScreen(): ReactNode {
   const text = useText(casesText);
-  const isEmpty = useApp().ledger.current.cases.size === 0;
+  const { ledger, platform } = useApp();
+  const [drag] = useState(() => new CaseDrag(ledger, platform.haptics));
+  const [menuSubject, setMenuSubject] = useState<Subject | null>(null);
+  const isEmpty = ledger.current.cases.size === 0;
 
   const links = (
     <>
@@ -35,7 +44,7 @@ export const CasesScreen = observer(function CasesScreen(): ReactNode {
   );
   const toolbar = (
     <Row wrap spread style={styles.toolbar}>
-      <YearSelector />
+      <YearSelector variant="heading" />
       <Button
         small
         kind="tinted"
@@ -47,15 +56,29 @@ export const CasesScreen = observer(function CasesScreen(): ReactNode {
   );
 
   return (
-    <Screen title={text.title} onBack={null} actions={links} pinned={!isEmpty && toolbar} scroll={isEmpty}>
-      {isEmpty ? (
-        <EmptyState icon={ReceiptText} tone="accent" {...text.empty}>
-          <Button small kind="plain" label={text.restore} onPress={() => router.navigate('/restore')} />
-        </EmptyState>
-      ) : (
-        <CaseList />
-      )}
-    </Screen>
+    <>
+      <Screen
+        title={text.title}
+        onBack={null}
+        actions={links}
+        pinned={!isEmpty && toolbar}
+        scroll={isEmpty}
+        footer={<CaptureBar />}
+      >
+        {isEmpty ? (
+          <>
+            <QueueNotice />
+            <EmptyState icon={ReceiptText} tone="accent" {...text.empty}>
+              <Button small kind="plain" label={text.restore} onPress={() => router.navigate('/restore')} />
+            </EmptyState>
+          </>
+        ) : (
+          <CaseList drag={drag} onMenu={setMenuSubject} />
+        )}
+      </Screen>
+      <DragLayer drag={drag} />
+      <SubjectMenu subject={menuSubject} onClose={() => setMenuSubject(null)} />
+    </>
   );
 });
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { mismatchesOf, type Mismatch } from '@/domain/cases/placement';
 import type { CaseSummary } from '@/domain/cases/summary';
+import type { Subject } from '@/domain/cases/transfer';
 import type { Document } from '@/domain/model/document';
 import { caseActionsText } from '@/i18n/case-actions';
 import { casesText } from '@/i18n/cases';
@@ -16,25 +17,39 @@ import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { DocumentFace } from './document-face';
-import type { Subject } from './subject';
+import type { CaseDrag } from './drag/case-drag';
+import { Liftable } from './drag/liftable';
 import { useCaseActions } from './use-case-actions';
 import { useNames } from './use-names';
 
 interface DocumentRowProps {
   summary: CaseSummary;
   document: Document;
+  /** Where the row can be dragged. */
+  drag?: CaseDrag;
   onMenu(subject: Subject): void;
 }
 
-export function DocumentRow({ summary, document, onMenu }: DocumentRowProps): ReactNode {
+export function DocumentRow({ summary, document, drag, onMenu }: DocumentRowProps): ReactNode {
   const text = useText(caseActionsText);
   const mismatches = mismatchesOf(document, summary);
+  const face = (
+    <Touchable onPress={() => router.navigate(`/document/${document.id}`)}>
+      <DocumentFace document={document} />
+    </Touchable>
+  );
   return (
     <Stack>
       <Row gap="none">
-        <Touchable style={styles.face} onPress={() => router.navigate(`/document/${document.id}`)}>
-          <DocumentFace document={document} />
-        </Touchable>
+        <Stack grow>
+          {drag ? (
+            <Liftable drag={drag} summary={summary} document={document}>
+              {face}
+            </Liftable>
+          ) : (
+            face
+          )}
+        </Stack>
         <IconButton
           label={text.documentMenu(useNames().ofDocument(document))}
           icon={EllipsisVertical}
@@ -63,7 +78,6 @@ function Misplaced({ document, mismatches }: { document: Document; mismatches: M
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1 },
   misplaced: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   reasons: { flexShrink: 1, alignItems: 'flex-start' },
 });

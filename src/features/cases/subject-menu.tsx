@@ -4,9 +4,8 @@ import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
-import { canSplitAll, canSplitOff } from '@/domain/cases/placement';
-import type { CaseSummary } from '@/domain/cases/summary';
-import type { Document } from '@/domain/model/document';
+import { canSplitAll } from '@/domain/cases/placement';
+import { transferOf, type Subject } from '@/domain/cases/transfer';
 import { caseActionsText } from '@/i18n/case-actions';
 import { common } from '@/i18n/common';
 import { useText } from '@/i18n/language';
@@ -14,7 +13,6 @@ import { Menu, type MenuItem } from '@/ui/menu';
 
 import { useApp } from '../shell/use-app';
 import { CasePicker } from './case-picker';
-import type { Subject } from './subject';
 import { useCaseActions } from './use-case-actions';
 import { useNames } from './use-names';
 
@@ -33,31 +31,29 @@ export function SubjectMenu({ subject, onClose }: SubjectMenuProps): ReactNode {
   const deletion = { title: useText(common).delete, icon: Trash, destructive: true };
   const [moving, setMoving] = useState<Subject | null>(null);
 
-  const caseItems = (summary: CaseSummary): (MenuItem | false)[] => [
-    hasOtherCases && { title: text.merge, icon: Merge, onPress: () => setMoving(subject) },
-    canSplitAll(summary.documents) && {
-      title: text.splitAll,
-      icon: Split,
-      onPress: () => actions.splitAll(summary),
-    },
-    { ...deletion, onPress: () => actions.deleteCase(summary) },
-  ];
-  const documentItems = (summary: CaseSummary, document: Document): (MenuItem | false)[] => [
-    hasOtherCases && { title: text.move, icon: FolderInput, onPress: () => setMoving(subject) },
-    canSplitOff(document, summary.documents) && {
-      title: text.split,
-      icon: Split,
-      onPress: () => actions.split(document),
-    },
-    { ...deletion, onPress: () => actions.deleteDocument(document) },
-  ];
-
   if (!subject) return moving && <CasePicker subject={moving} onClose={() => setMoving(null)} />;
+
   const { summary, document } = subject;
+  const split = transferOf(subject, 'newCase');
+  const items: (MenuItem | false | null)[] = document
+    ? [
+        hasOtherCases && { title: text.move, icon: FolderInput, onPress: () => setMoving(subject) },
+        split && { title: text.split, icon: Split, onPress: () => actions.transfer(split) },
+        { ...deletion, onPress: () => actions.deleteDocument(document) },
+      ]
+    : [
+        hasOtherCases && { title: text.merge, icon: Merge, onPress: () => setMoving(subject) },
+        canSplitAll(summary.documents) && {
+          title: text.splitAll,
+          icon: Split,
+          onPress: () => actions.splitAll(summary),
+        },
+        { ...deletion, onPress: () => actions.deleteCase(summary) },
+      ];
   return (
     <Menu
       title={document ? names.ofDocument(document) : names.ofCase(summary)}
-      items={(document ? documentItems(summary, document) : caseItems(summary)).filter((item) => !!item)}
+      items={items.filter((item) => !!item)}
       onClose={onClose}
     />
   );

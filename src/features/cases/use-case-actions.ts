@@ -1,5 +1,6 @@
 import type { CaseSummary } from '@/domain/cases/summary';
-import { mergeCases, moveDocument, regroupDocument, splitAll, splitDocument } from '@/domain/changes/cases';
+import type { Transfer } from '@/domain/cases/transfer';
+import { regroupDocument, splitAll } from '@/domain/changes/cases';
 import type { Change } from '@/domain/changes/change';
 import { deleteCase, deleteDocument } from '@/domain/changes/documents';
 import { refusalOf } from '@/domain/changes/refusal';
@@ -20,10 +21,8 @@ import { useNames } from './use-names';
 
 /** Each asks first where it should, and offers an undo. It rejects where the rules refuse it. */
 export interface CaseActions {
-  merge(source: CaseSummary, target: CaseSummary): Promise<void>;
-  move(document: Document, target: CaseSummary): Promise<void>;
+  transfer(transfer: Transfer): Promise<void>;
   regroup(document: Document): Promise<void>;
-  split(document: Document): Promise<void>;
   splitAll(summary: CaseSummary): Promise<void>;
   deleteCase(summary: CaseSummary): Promise<void>;
   deleteDocument(document: Document): Promise<void>;
@@ -58,28 +57,17 @@ export function useCaseActions(): CaseActions {
     await ledger.apply(change, { undoMessage });
   };
 
-  const acrossPeople = (moved: readonly Document[], to: CaseSummary, action: string): Confirmation | null => {
-    const stranger = moved.find((document) => document.personId !== to.personId);
-    if (!stranger) return null;
-    const from = rowOf(ledger.current.people, stranger.personId);
-    return { ...text.acrossPeople(from.label, to.person.label), action };
+  const acrossPeople = ({ effect, target, stranger }: Transfer): Confirmation | null => {
+    if (!target || !stranger) return null;
+    return {
+      ...text.acrossPeople(rowOf(ledger.current.people, stranger.personId).label, target.person.label),
+      action: effect === 'merge' ? text.mergeAnyway : text.moveAnyway,
+    };
   };
 
   return {
-    merge: (source, target) =>
-      perform(
-        'merge',
-        mergeCases(source.id, target.id),
-        acrossPeople(source.documents, target, text.mergeAnyway),
-      ),
-    move: (document, target) =>
-      perform(
-        'move',
-        moveDocument(document.id, target.id),
-        acrossPeople([document], target, text.moveAnyway),
-      ),
+    transfer: (transfer) => perform(transfer.effect, transfer.change, acrossPeople(transfer)),
     regroup: ({ id }) => perform('move', regroupDocument(id)),
-    split: ({ id }) => perform('split', splitDocument(id)),
     splitAll: ({ id }) => perform('splitAll', splitAll(id)),
     deleteCase: (summary) =>
       perform('deleteCase', deleteCase(summary.id), {
