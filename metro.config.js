@@ -1,8 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The browser's SQLite is a WebAssembly file.
-config.resolver.assetExts.push('wasm');
+// The browser's SQLite, and pdf.js's decoders, character maps and fonts.
+config.resolver.assetExts.push('wasm', 'bcmap', 'pfb');
 
 // For simulators, on which ML Kit may not run.
 if (process.env.RECOGNIZER === 'fixture') {

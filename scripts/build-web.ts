@@ -78,6 +78,7 @@ async function main(): Promise<void> {
   writePolicyIntoPage();
   copyFont();
   cpSync('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm', `${OUTPUT}/canvaskit.wasm`);
+  cpSync('node_modules/pdfjs-dist/legacy/build/pdf.worker.min.mjs', `${OUTPUT}/pdf.worker.js`);
   await writeRecognizerAssets(OUTPUT);
   await writeServiceWorker();
   await build({

@@ -6,6 +6,7 @@ import type { Jpeg } from '@/platform/images/types';
 import type { PickedFile } from '@/platform/picker/types';
 
 import { checkImageFile } from './check-image-file';
+import { forEachPdfPage, isPdf } from './pdf-pages';
 import { prepareImage } from './scan';
 
 export const MAX_FILES = 200;
@@ -18,42 +19,63 @@ export interface Refusal {
   code: string;
 }
 
+export type PageSource = 'photo' | 'startOfPdf' | 'restOfPdf';
+
 export interface ImportTarget {
   signal: AbortSignal;
-  addPage(image: Jpeg): Promise<string>;
+  /** Resolves to the page's id. */
+  addPage(image: Jpeg, source: PageSource): Promise<string>;
+  /** Takes back the pages that were added last. */
+  takeBack(ids: readonly string[]): Promise<void>;
   /** In files, of which one may be partly done. */
   onProgress(done: number): void;
 }
 
-/** Hands over the files' pages in order. A file that fails does not stop the rest. */
+/** Hands over the files' pages in order. A file goes in whole or not at all, and the rest go on without it. */
 export async function importFiles(
   platform: Platform,
   files: readonly PickedFile[],
-  target: ImportTarget,
+  { signal, addPage, takeBack, onProgress }: ImportTarget,
 ): Promise<Refusal[]> {
-  const refusals: Refusal[] = [];
-  const store = async (file: PickedFile, index: number, preparing: Promise<Jpeg>): Promise<void> => {
-    if (target.signal.aborted) return;
+  const addPdf = async (file: PickedFile, index: number): Promise<void> => {
+    const ids: string[] = [];
     try {
-      await target.addPage(await preparing);
-      file.release();
+      await forEachPdfPage(platform.pdf, file, signal, async (image, done) => {
+        ids.push(await addPage(image, ids.length === 0 ? 'startOfPdf' : 'restOfPdf'));
+        onProgress(index + done);
+      });
     } catch (error) {
-      refusals.push({ file, code: error instanceof Failure ? (error as Failure).code : 'unexpected' });
+      if (ids.length > 0) await takeBack(ids);
+      throw error;
     }
-    target.onProgress(index + 1);
   };
 
-  let stored = Promise.resolve();
+  const refusals: Refusal[] = [];
+  const add = async (file: PickedFile, index: number, decoding: Promise<Jpeg | null>): Promise<void> => {
+    if (signal.aborted) return;
+    try {
+      const photo = await decoding;
+      await (photo ? addPage(photo, 'photo') : addPdf(file, index));
+      file.release();
+    } catch (error) {
+      const code = error instanceof Failure ? (error as Failure).code : 'unexpected';
+      if (!signal.aborted) refusals.push({ file, code });
+    }
+    onProgress(index + 1);
+  };
+
+  let added = Promise.resolve();
   await pLimit(AHEAD).map(files, (file, index) => {
-    if (target.signal.aborted) return;
-    const preparing = preparePhoto(platform, file);
-    stored = Promise.allSettled([stored, preparing]).then(() => store(file, index, preparing));
-    return stored;
+    if (signal.aborted) return;
+    const decoding = decodeUnlessPdf(platform, file);
+    added = Promise.allSettled([added, decoding]).then(() => add(file, index, decoding));
+    return added;
   });
   return refusals;
 }
 
-export async function preparePhoto(platform: Platform, file: PickedFile): Promise<Jpeg> {
+async function decodeUnlessPdf(platform: Platform, file: PickedFile): Promise<Jpeg | null> {
+  if (await isPdf(file)) return null;
   await checkImageFile(file);
   return prepareImage(platform, file.uri);
 }

@@ -4,6 +4,7 @@ import { haptics } from './haptics';
 import { images } from './images';
 import { lock } from './lock';
 import { notifications } from './notifications';
+import { pdf } from './pdf';
 import { picker } from './picker';
 import { printer } from './printer';
 import { recognizer } from './recognizer';
@@ -19,6 +20,7 @@ export const platform = {
   images,
   lock,
   notifications,
+  pdf,
   picker,
   printer,
   recognizer,

@@ -10,7 +10,7 @@ import { serviceDateOf } from '@/domain/model/document';
 import type { Page } from '@/domain/model/page';
 import { rowOf, withoutRows, withRows, type Rows } from '@/domain/model/rows';
 import { justSaved, type Draft } from '@/domain/review/draft';
-import { importFiles, type Refusal } from '@/jobs/import-files';
+import { importFiles, type PageSource, type Refusal } from '@/jobs/import-files';
 import type { Scan } from '@/jobs/scan';
 import type { Platform } from '@/platform';
 import type { Jpeg } from '@/platform/images/types';
@@ -109,7 +109,8 @@ export class QueueStore {
       try {
         return await importFiles(this.platform, files, {
           signal: controller.signal,
-          addPage: (image) => this.addPage(image),
+          addPage: (image, source) => this.addPage(image, source),
+          takeBack: (ids) => this.takeBack(ids),
           onProgress,
         });
       } finally {
@@ -174,20 +175,25 @@ export class QueueStore {
     });
   }
 
-  private addPage(image: Jpeg): Promise<string> {
+  private addPage(image: Jpeg, source: PageSource): Promise<string> {
     return this.inTurn(async () => {
       const previous = this.drafts.at(-1)?.id ?? justSaved(this.stores.ledger.current, Date.now());
       const draft: Draft = {
         id: this.platform.cryptography.randomId(),
         position: this.batchSize + 1,
-        isCropped: false,
-        follows: previous ? { id: previous, isSameFile: false } : null,
+        isCropped: source !== 'photo',
+        follows: previous ? { id: previous, isSameFile: source === 'restOfPdf' } : null,
         isLaterPage: null,
         edits: {},
       };
       await this.storeImage(draft, image);
       return draft.id;
     });
+  }
+
+  private async takeBack(ids: readonly string[]): Promise<void> {
+    await this.discard(ids);
+    runInAction(() => (this.batchSize = Math.max(0, this.batchSize - ids.length)));
   }
 
   private async storeImage(draft: Draft, image: Jpeg): Promise<void> {

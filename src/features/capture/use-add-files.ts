@@ -6,12 +6,13 @@ import { importFailures } from '@/i18n/import-failures';
 import { useText } from '@/i18n/language';
 import { MAX_FILE_BYTES, MAX_PIXELS } from '@/jobs/check-image-file';
 import { MAX_FILES, type Refusal } from '@/jobs/import-files';
+import { MAX_PDF_PAGES } from '@/jobs/pdf-pages';
 import type { PickedFile } from '@/platform/picker/types';
 import { useDialog } from '@/ui/use-dialog';
 
 import { useApp } from '../shell/use-app';
 
-const LIMITS = { megabytes: MAX_FILE_BYTES / 1e6, megapixels: MAX_PIXELS / 1e6, pdfPages: 100 };
+const LIMITS = { megabytes: MAX_FILE_BYTES / 2 ** 20, megapixels: MAX_PIXELS / 1e6, pdfPages: MAX_PDF_PAGES };
 
 /** Puts files into the queue, opens it, and names those that were left out. It releases all of them. */
 export function useAddFiles(): (files: readonly PickedFile[]) => Promise<void> {
