@@ -41,6 +41,8 @@ export interface PaperMarks {
   receiptNumber?: string;
   /** As printed, which may hide a syllable (김*준). */
   patientName?: string;
+  /** Where the paper numbers its pages, from 1. */
+  pageNumber?: number;
   /** Set on the bills of a hospital stay. */
   bill?: 'interim' | 'final';
   /** The last day of the period billed. */

@@ -2,12 +2,14 @@ import type { IsoDate } from '../dates';
 import { boundsOf, toFractions } from '../geometry';
 import type { PaperMarks } from '../model/document';
 import type { RecognizedPage } from '../recognition';
-import { readDates } from './fields/dates';
 import { readForm } from './fields/form';
 import { readKind, readName } from './fields/institution';
 import { judgeLegibility } from './fields/legibility';
-import { readBusinessNumber, readPatientName, readReceiptNumber } from './fields/marks';
+import { readBusinessNumber, readPageNumber, readPatientName, readReceiptNumber } from './fields/marks';
+import { labelDates } from './fields/paper-dates';
+import { readPaymentDate } from './fields/payment-date';
 import { daysOfStay, readBillKind } from './fields/stay';
+import { readTreatmentDate } from './fields/treatment-date';
 import { toField } from './fields/verdict';
 import { readMoney } from './money/read-money';
 import type { FieldReadings, Reading } from './reading';
@@ -24,23 +26,25 @@ export function readPaper(page: RecognizedPage, { today, excludedWords }: Readin
   const sheet = sheetOf(page, today);
   const { form, type } = readForm(sheet);
   const name = readName(sheet, form);
-  const dates = readDates(sheet, form);
-  const money = readMoney(sheet, form, excludedWords, daysOfStay(dates));
+  const dates = labelDates(sheet, sheet.dates);
+  const treatment = readTreatmentDate(sheet, form, dates);
+  const money = readMoney(sheet, form, excludedWords, daysOfStay(treatment));
 
   const fields: FieldReadings = {
     type,
     institutionKind: readKind(form, name.chosen?.value),
     institutionName: toField(sheet, name),
-    treatmentDate: toField(sheet, dates.treatment),
-    paymentDate: toField(sheet, dates.payment),
+    treatmentDate: toField(sheet, treatment),
+    paymentDate: toField(sheet, readPaymentDate(sheet, form, dates, treatment)),
     patientPaid: toField(sheet, money.patientPaid),
   };
   const marks: PaperMarks = {
     businessNumber: readBusinessNumber(sheet),
     receiptNumber: readReceiptNumber(sheet),
     patientName: readPatientName(sheet),
+    pageNumber: readPageNumber(sheet),
     bill: form === 'hospitalReceipt' ? readBillKind(sheet) : undefined,
-    lastDay: dates.lastDay?.value,
+    lastDay: treatment.lastDay?.value,
     alreadyPaid: money.alreadyPaid,
   };
   return {

@@ -30,6 +30,8 @@ export interface Sheet extends Content {
   textHeight: number;
   /** How well the page was recognized, judged by its labels, whose right spelling is known. */
   quality: 'clean' | 'flawed' | 'poor';
+  /** Whether the recognizer says how sure it is of each box. */
+  hasConfidence: boolean;
   labelsFor: (...names: LabelName[]) => Label[];
   locate: (spot: Spot) => Rect;
 }
@@ -37,7 +39,7 @@ export interface Sheet extends Content {
 const VOCABULARY = vocabularyOf(LABELS);
 
 /** Two-syllable labels that are so common that a near miss is more likely one of them than another word. */
-const ON_EVERY_FORM = new Set<LabelName>(['issuer', 'sum', 'paymentMethod', 'otherDate']);
+const ON_EVERY_FORM = new Set<LabelName>(['issuer', 'sum', 'paymentMethod', 'otherDate', 'room']);
 
 /** Smaller numbers are counts, or the form's circled numbers. */
 const LEAST_AMOUNT = 100;
@@ -46,7 +48,7 @@ const LEAST_AMOUNT = 100;
 const MAX_REPEATS = 12;
 
 /** Shares of the labels that have a misread syllable. */
-const FLAWED_SHARE = 0.05;
+const FLAWED_SHARE = 0.2;
 const POOR_SHARE = 0.5;
 
 export function sheetOf(page: RecognizedPage, today: IsoDate): Sheet {
@@ -66,6 +68,7 @@ export function sheetOf(page: RecognizedPage, today: IsoDate): Sheet {
     cells: all((content) => content.cells),
     textHeight,
     quality: qualityOf(labels),
+    hasConfidence: page.boxes.some((box) => box.confidence !== undefined),
     labelsFor: (...names) => names.flatMap((name) => byName.get(name)?.slice(0, MAX_REPEATS) ?? []),
     locate,
   };

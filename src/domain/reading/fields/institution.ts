@@ -1,55 +1,80 @@
 import { sortBy } from '../../collections';
 import type { InstitutionKind } from '../../model/document';
 import { linesApart } from '../layout/spot';
+import { endsLikeName, isPharmacyName } from '../names/endings';
 import { findNames, type Name } from '../names/find-names';
-import { endsLikeName, isPharmacyName, unconfirmedPart, withCommonWords } from '../names/spelling';
+import { looksMisread, unconfirmedPart, withCommonWords } from '../names/spelling';
+import { withLatinInitial } from '../names/tidy';
 import type { Doubt, FieldReading } from '../reading';
 import type { Sheet } from '../sheet';
-import { syllablesOf } from '../text/hangul';
+import { alignWord, syllablesOf } from '../text/hangul';
 import type { Form } from './form';
 import { judged, type Verdict } from './verdict';
 
-const WEIGHTS = { place: 2, ending: 3, copy: 1 };
+const WEIGHTS = { place: 2, ending: 3, copy: 1, clarity: 0.5 };
 /** The address and the owner stand this near. */
 const LINES_AROUND = 3;
+/** In syllables: an ending that needed more mending than this is a guess. */
+const SLIGHT_MENDING = 0.5;
 
 export function readName(sheet: Sheet, form: Form): Verdict<string> {
   const names = findNames(sheet).filter((name) => canIssue(name, form));
-  const copiesOf = (name: Name) =>
-    names.filter((other) => other !== name && syllablesOf(other.value).endsWith(syllablesOf(name.value)))
-      .length;
-  const scoreOf = (name: Name) =>
-    (name.isInPlace ? WEIGHTS.place : 0) +
-    (name.endsWell ? WEIGHTS.ending : 0) +
-    WEIGHTS.copy * copiesOf(name);
   const ranked = sortBy(
     names,
-    (name) => -scoreOf(name),
+    (name) => -scoreOf(name, names),
     (name) => -name.height,
   );
   const [best] = ranked;
   if (!best) return { doubt: 'notFound', others: [] };
+  const verdict = { chosen: best, doubt: doubtOf(best, names), others: ranked };
+  const unconfirmed = unconfirmedPart(best.value, textAround(sheet, best));
+  if (copiesOf(best, names) > 0 || unconfirmed.trim() === '') return verdict;
 
-  const around = sheet.cells.filter(
-    (cell) => linesApart(best, cell) < LINES_AROUND && !(cell.row === best.row && cell.start === best.start),
+  const guess = { ...best, value: withLatinInitial(withCommonWords(best.value, unconfirmed)) };
+  if (!isClear(best) || looksMisread(unconfirmed)) return { ...verdict, chosen: guess, doubt: 'hardToRead' };
+  // Where the recognizer does not say how sure it is, its slips on the labels show how far to trust it.
+  const isTrusted = sheet.hasConfidence
+    ? sheet.quality !== 'poor'
+    : sheet.quality === 'clean' && guess.value === best.value;
+  return { chosen: best, doubt: isTrusted ? verdict.doubt : 'hardToRead', others: [guess, ...ranked] };
+}
+
+function scoreOf(name: Name, all: readonly Name[]): number {
+  const isInPlace = all.some((other) => other.isInPlace && (other === name || resembles(name, other)));
+  return (
+    WEIGHTS.place * Number(isInPlace) +
+    WEIGHTS.ending * Number(name.endsWell) +
+    WEIGHTS.copy * copiesOf(name, all) +
+    WEIGHTS.clarity * Number(isClear(name))
   );
-  const unconfirmed = unconfirmedPart(
-    best.value,
-    around
-      .map((cell) => cell.value)
-      .filter((text) => !best.value.endsWith(text))
-      .join(),
-  );
-  if (copiesOf(best) > 0 || unconfirmed.trim() === '')
-    return { chosen: best, doubt: doubtOf(best, ranked), others: ranked };
-  const isShaky = best.isMended || best.isDoubtful || sheet.quality === 'poor';
-  const value = isShaky || sheet.quality === 'flawed' ? withCommonWords(best.value, unconfirmed) : best.value;
-  const doubt = isShaky || value !== best.value ? 'hardToRead' : doubtOf(best, ranked);
-  return { chosen: { ...best, value }, doubt, others: ranked };
+}
+
+function isClear({ isDoubtful, mending }: Name): boolean {
+  return !isDoubtful && mending === 0;
+}
+
+function copiesOf(name: Name, all: readonly Name[]): number {
+  const syllables = syllablesOf(name.value);
+  return all.filter((other) => other !== name && syllablesOf(other.value).endsWith(syllables)).length;
+}
+
+/** The same name, but for one misread syllable. */
+function resembles(a: Name, b: Name): boolean {
+  const [first, second] = [syllablesOf(a.value), syllablesOf(b.value)];
+  return first !== second && first.length === second.length && alignWord(first, second, 0, 1) !== null;
+}
+
+function textAround(sheet: Sheet, name: Name): string {
+  return sheet.cells
+    .filter((cell) => linesApart(name, cell) < LINES_AROUND && !name.value.endsWith(cell.value))
+    .filter((cell) => cell.row !== name.row || cell.start !== name.start)
+    .map((cell) => cell.value)
+    .join();
 }
 
 function doubtOf(name: Name, all: readonly Name[]): Doubt | null {
-  if (!name.endsWell) return 'hardToRead';
+  if (!name.endsWell || name.mending > SLIGHT_MENDING) return 'hardToRead';
+  if (all.some((other) => isClear(other) && resembles(name, other))) return 'severalCandidates';
   if (name.isInPlace) return null;
   return all.some((other) => other.endsWell && other.value !== name.value) ? 'severalCandidates' : 'noLabel';
 }

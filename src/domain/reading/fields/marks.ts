@@ -9,8 +9,13 @@ import type { Label, Sheet } from '../sheet';
 const BUSINESS_NUMBER = /(?<!\d-?)(\d{3})[ -]{0,3}(\d{2})[ -]{0,3}(\d{5})(?!-?\d)/g;
 const CHECK_WEIGHTS = [1, 3, 7, 1, 3, 7, 1, 3, 5];
 
-const SERIAL = /(?<![\w*][ ,.~-]{0,3})[A-Z]{0,2}\d{3,}(?: ?- ?\d+){0,2}(?![ ,.~-]{0,3}[\w*년])/g;
+const SERIAL = /(?<![\w*][ ,.~-]{0,3})[A-Z]{0,2}\d{3,}(?: ?- ?\d+){0,2}(?![ ,.~-]{0,3}[\w*년]|\S\d)/g;
 const DATE = /^\d{4}-\d\d-\d\d$/;
+
+/** "2 / 3 페이지" (page), "Page 2 of 3", "페이지: 2/3". */
+const PAGE_WORD = '(?:페이지|쪽|page)';
+const PAGE_OF = '(\\d\\d?) ?(?:/|of) ?(\\d\\d?)';
+const PAGE = new RegExp(`${PAGE_WORD}[\\s:]*${PAGE_OF}(?![\\d/])|(?<![\\d/])${PAGE_OF} ?${PAGE_WORD}`, 'gi');
 
 /** The family names of nearly everyone in Korea. */
 const FAMILY_NAMES =
@@ -44,6 +49,14 @@ export function readReceiptNumber(sheet: Sheet): PaperMarks['receiptNumber'] {
   return agreed(sheet.labelsFor('receiptNumber').flatMap((label) => valueOf(sheet, label, serials) ?? []));
 }
 
+export function readPageNumber(sheet: Sheet): PaperMarks['pageNumber'] {
+  const pages = findInRows(sheet.rows, PAGE, ([, ...groups]) => {
+    const [page = 0, count = 0] = groups.filter(Boolean).map(Number);
+    return page >= 1 && page <= count ? page : null;
+  });
+  return agreed(pages.map((page) => page.value));
+}
+
 export function readPatientName(sheet: Sheet): PaperMarks['patientName'] {
   const own = sheet.labelsFor('patientName');
   const footer = sheet.labelsFor('businessNumber', 'staffName', 'sum');
@@ -68,6 +81,6 @@ function valueOf(sheet: Sheet, label: Label, texts: readonly Printed<string>[]):
   return found && !holdsLabel && !found.isDoubtful && sheet.quality !== 'poor' ? found.value : undefined;
 }
 
-function agreed(values: readonly string[]): string | undefined {
+function agreed<Value>(values: readonly Value[]): Value | undefined {
   return unique(values).length === 1 ? values[0] : undefined;
 }

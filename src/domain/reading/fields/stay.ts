@@ -3,13 +3,14 @@ import type { PaperMarks } from '../../model/document';
 import { linesApart } from '../layout/spot';
 import type { Sheet } from '../sheet';
 import { findWords, vocabularyOf, type Word } from '../text/find-words';
-import type { PaperDates } from './dates';
+import { standsAlone } from '../text/prose';
+import type { Treatment } from './treatment-date';
 
 /** A hospital receipt's title has tick boxes: [ ]외래 [V]입원 ([ ]퇴원 [V]중간). */
 const CHOICES = vocabularyOf({ outpatient: '외래', inpatient: '입원', final: '퇴원', interim: '중간' });
 
 /** A tick or a filled box, or anything but a speck between brackets, at the end of some text. */
-const TICK = /(?:[Vv√✓✔☑☒■▣●◼\\][\s\])]*|\[\s*[\w가-힣<>/+*○◯×]{1,2}\s*\]\s*)$/;
+const TICK = /(?:[Vv√✓✔☑☒■▣●◼\\][\s\])]*|\[\s*[\w가-힣<>/+*○◯×]{1,2}\s*\]\s*|\/\]\s*)$/;
 /** In heights of the title, which may take two lines. */
 const TITLE_LINES = 2;
 /** As in 2024-03-02 ~ 2024-03-08 (7일). */
@@ -28,7 +29,9 @@ export function readBillKind(sheet: Sheet): PaperMarks['bill'] {
     (offered.has('final') && offered.has('interim')) ||
     /[[\]□]/.test(title.row.text);
   const chosen = new Set(
-    choices.filter((choice) => (hasBoxes ? isTicked(choice) : choice.isExact)).map((choice) => choice.value),
+    choices
+      .filter((choice) => (hasBoxes ? isTicked(choice) : choice.isExact && standsAlone(choice)))
+      .map((choice) => choice.value),
   );
   if (chosen.has('outpatient') || chosen.has('final') === chosen.has('interim')) return undefined;
   return chosen.has('final') ? 'final' : 'interim';
@@ -39,9 +42,9 @@ function isTicked({ row, start }: Word<string>): boolean {
 }
 
 /** The days of the period with both its ends, unless the paper itself counts only the nights. */
-export function daysOfStay({ treatment, lastDay }: PaperDates): number {
-  if (!treatment.chosen || !lastDay) return 1;
-  const nights = daysBetween(treatment.chosen.value, lastDay.value);
+export function daysOfStay({ chosen: firstDay, lastDay }: Treatment): number {
+  if (!firstDay || !lastDay) return 1;
+  const nights = daysBetween(firstDay.value, lastDay.value);
   const printed = Number(PRINTED_DAYS.exec(lastDay.row.text.slice(lastDay.end))?.[1]);
   return printed === nights ? nights : nights + 1;
 }

@@ -1,9 +1,10 @@
 import type { Part } from '../../model/document';
 import { distinct } from '../fields/verdict';
 import type { Amount, Sheet } from '../sheet';
+import { differsByOneDigit } from '../text/digits';
 import { columnUnder } from './columns';
-import { amountBeside, amountsFor } from './pairing';
-import { roundingsOf, sumOf } from './sums';
+import { amountBeside, amountsFor, firstAmountFor, SETTLING_LABELS } from './pairing';
+import { MAX_ROUNDING, roundingsOf, sumOf } from './sums';
 
 /** What lies between the patient's total and the money that changed hands. */
 export interface Deductions {
@@ -11,9 +12,13 @@ export interface Deductions {
   alreadyPaid?: number;
   /** Discounts and rounding, which nobody paid. */
   notPaid: Part[];
+  /** False where another sum was paid, and the paper was not seen to say why. */
+  isExplained: boolean;
 }
 
-interface Discount extends Amount {
+interface Discount {
+  value: number;
+  /** The paper's word for it, where that is known. */
   item: string;
 }
 
@@ -24,22 +29,66 @@ interface Discount extends Amount {
 export function readDeductions(sheet: Sheet, total: Amount, isTotalSure: boolean): Deductions {
   const column = columnUnder(sheet, total);
   const [earlier] = amountsFor(sheet, 'alreadyPaid');
-  const discounts = discountsOf(sheet, column);
+  const before = earlier?.value ?? 0;
+  const paid = moneyPaid(sheet, column);
   const printed = column.filter((amount) => amount !== earlier).map((amount) => amount.value);
+  const discounts = discountsOf(sheet, column);
+  const gap = paid && isTotalSure ? total.value - before - paid : 0;
+  const mended = discounts
+    .filter(({ value }) => differsByOneDigit(String(value), String(gap)))
+    .map(({ item }) => ({ item, value: gap }));
+  const choices = [discounts, ...[...discounts, ...mended].map((discount) => [discount]), []];
+  const { taken, alreadyPaid } = reconcile({ total: total.value, isTotalSure, before, choices, printed });
 
-  for (const taken of [discounts, ...discounts.map((discount) => [discount]), []]) {
-    for (const alreadyPaid of [earlier?.value, undefined]) {
-      const rest = total.value - (alreadyPaid ?? 0) - sumOf(taken);
+  const owed = total.value - sumOf(taken);
+  const unpaid = firstAmountFor(sheet, 'unpaid');
+  const expected = [owed, owed - before, owed - unpaid, owed - before - unpaid, before];
+  return {
+    alreadyPaid: alreadyPaid || undefined,
+    notPaid: taken.map(({ value, item }) => ({
+      category: 'uncovered',
+      amount: value,
+      reason: 'notPaid',
+      item,
+    })),
+    isExplained: !paid || expected.some((value) => value >= paid && value - paid <= MAX_ROUNDING),
+  };
+}
+
+interface Settlement {
+  total: number;
+  isTotalSure: boolean;
+  before: number;
+  /** The sets of discounts that may have been taken off, likeliest first. */
+  choices: Discount[][];
+  /** The other amounts under the total. */
+  printed: number[];
+}
+
+/** The first deductions that leave a sum which the paper prints. */
+function reconcile({ total, isTotalSure, before, choices, printed }: Settlement) {
+  const times = (value: number) => printed.filter((each) => each === value).length;
+  for (const taken of choices) {
+    for (const alreadyPaid of [before, 0]) {
+      const rest = total - alreadyPaid - sumOf(taken);
+      const isPrinted = (value: number) => times(value) > 0 || (value === 0 && alreadyPaid > 0);
       // A misread last digit looks just like rounding, so both ends of it must be certain.
-      const paid = roundingsOf(rest).find(
-        (value) => isTotalSure && value < rest && printed.indexOf(value) < printed.lastIndexOf(value),
+      const rounded = roundingsOf(rest).find(
+        (value) => isTotalSure && value < rest && (isPrinted(rest) ? times(value) > 1 : isPrinted(value)),
       );
-      if (paid === undefined && !printed.includes(rest) && !(alreadyPaid && rest === 0)) continue;
-      const parts = taken.map(({ value, item }) => notPaid(value, item));
-      return { alreadyPaid, notPaid: paid === undefined ? parts : [...parts, notPaid(rest - paid, '')] };
+      if (rounded !== undefined)
+        return { alreadyPaid, taken: [...taken, { value: rest - rounded, item: '' }] };
+      if (isPrinted(rest)) return { alreadyPaid, taken };
     }
   }
-  return { notPaid: [] };
+  return { alreadyPaid: 0, taken: [] };
+}
+
+/** The last sum that is printed twice as due or paid. */
+function moneyPaid(sheet: Sheet, column: readonly Amount[]): number | undefined {
+  const settling = amountsFor(sheet, ...SETTLING_LABELS);
+  const values = column.filter((amount) => settling.includes(amount)).map((amount) => amount.value);
+  return values.filter((value, at) => values.indexOf(value) < at).pop();
 }
 
 function discountsOf(sheet: Sheet, column: readonly Amount[]): Discount[] {
@@ -57,8 +106,4 @@ function discountsOf(sheet: Sheet, column: readonly Amount[]): Discount[] {
     .filter((amount) => amount.y < due.y && !explained.includes(amount))
     .slice(0, 1)
     .map((amount) => ({ ...amount, item: '' }));
-}
-
-function notPaid(amount: number, item: string): Part {
-  return { category: 'uncovered', amount, reason: 'notPaid', item };
 }

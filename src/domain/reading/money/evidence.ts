@@ -36,7 +36,7 @@ const CLEAR_LEAD = 1.5;
 
 export function weighEvidence(sheet: Sheet, evidence: readonly Evidence[]): Verdict<number, Amount> {
   const ranked = sortBy(
-    evidence.filter((each) => each.isLabelled || scoreOf(each) > 0),
+    withMisreadingsRuledOut(evidence).filter((each) => each.isLabelled || scoreOf(each) > 0),
     (each) => -scoreOf(each),
   );
   const others = [...ranked.map((each) => each.amount), ...largestFirst(sheet)];
@@ -44,6 +44,14 @@ export function weighEvidence(sheet: Sheet, evidence: readonly Evidence[]): Verd
   if (!best) return { ...guess(sheet), others };
   const rival = ranked.find((each) => each.amount.value !== best.amount.value);
   return { chosen: best.amount, doubt: doubtOf(best, rival), others };
+}
+
+/** Sums that come to one printed amount were read right, so they speak against another that is printed once. */
+function withMisreadingsRuledOut(evidence: readonly Evidence[]): readonly Evidence[] {
+  if (!evidence.some(({ sums }) => sums === 'exact' || sums === 'rounded')) return evidence;
+  return evidence.map((each) =>
+    each.sums === 'unmatched' && each.repeats === 0 ? { ...each, sums: 'disagree' } : each,
+  );
 }
 
 /** The co-payment is the whole of most small bills. The largest amount is usually the total cost. */

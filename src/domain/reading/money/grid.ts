@@ -20,6 +20,8 @@ export interface Grid {
   totals?: GridRow;
   /** Whether that row adds up to the total cost, which shows that both were read right. */
   addsUp: boolean;
+  /** Whether that row still slopes, so that an amount may seem to be on its neighbour's row. */
+  isAskew: boolean;
 }
 
 type Line = [Amount, ...Amount[]];
@@ -27,41 +29,66 @@ type Line = [Amount, ...Amount[]];
 /** In heights of the text. The last row is taller than the others. */
 export const SAME_ROW = 0.45;
 const SAME_LAST_ROW = 0.7;
+const ASKEW = 0.35;
 const AFTER_TWO_ZEROS = /(?:^|\s)0\s0\s$/;
 
-export function readGrid(sheet: Sheet, amounts: readonly Amount[], cost: Amount | undefined): Grid {
-  const lines = linesOf(amounts);
-  const labels = sheet.labelsFor('sum');
-  const proven = lines.filter((line) => cost && startAddingUpTo(line, cost.value, MAX_ROUNDING)).pop();
-  const last =
-    proven ??
-    lines
-      .filter(([first]) =>
-        labels.some((label) => isRightOf(label, first) && linesApart(label, first) < SAME_LAST_ROW),
-      )
+/** `edge` is about where the grid ends on the right. */
+export function readGrid(
+  sheet: Sheet,
+  amounts: readonly Amount[],
+  cost: Amount | undefined,
+  edge: number,
+): Grid {
+  const proven =
+    cost &&
+    linesOf(amounts)
+      .map((line) => startAddingUpTo(line, cost.value, MAX_ROUNDING))
+      .filter(Boolean)
       .pop();
-  const totals = (proven && cost && startAddingUpTo(proven, cost.value, MAX_ROUNDING)) ?? last;
+  const reach = proven?.[proven.length - 1]?.right ?? 0;
+  const lines = linesOf(amounts.filter((amount) => amount.right < edge || amount.left < reach));
+  const totals = proven ?? lines.filter(([first]) => isBesideSum(sheet, first)).pop() ?? [];
+  const [first] = totals;
 
-  // Blank cells leave no trace, so only its place tells whether an amount is in the two insured columns.
-  const [heading] = sortBy(sheet.labelsFor('insurerShare'), (label) => label.left);
-  const insuredEdge = Math.min(
-    heading ? heading.right + 2 * heading.height : Infinity,
-    last?.[1]?.right ?? (heading ? Infinity : 0),
-  );
-  const toRow = (first: Amount, cells: readonly Amount[]): GridRow => {
-    const insured = cells
-      .slice(0, 2)
-      .filter((cell) => cell.left < insuredEdge && !AFTER_TWO_ZEROS.test(cell.row.text.slice(0, cell.start)));
-    const [copayment = 0, insurerShare = 0] = insured.length === 2 ? insured.map((cell) => cell.value) : [];
-    return { first, copayment, insurerShare, uninsured: sumOf(cells.slice(insured.length)) };
-  };
+  const insuredEdge = insuredEdgeOf(sheet, totals);
   const top = sheet.labelsFor('copayment')[0]?.y ?? -Infinity;
+  const items = lines.filter(([{ y }]) => y > top && y < (first?.y ?? Infinity));
   return {
-    items: lines
-      .filter(([first]) => first.y > top && first.y < (last?.[0].y ?? Infinity))
-      .map((line) => toRow(line[0], line)),
-    totals: last && totals && toRow(last[0], totals),
+    items: items.map((line) => toRow(line[0], line, insuredEdge)),
+    totals: first && toRow(first, totals, insuredEdge),
     addsUp: proven !== undefined,
+    isAskew: totals.some((cell) => first && linesApart(first, cell) > ASKEW),
+  };
+}
+
+function isBesideSum(sheet: Sheet, amount: Amount): boolean {
+  return sheet
+    .labelsFor('sum')
+    .some((label) => isRightOf(label, amount) && linesApart(label, amount) < SAME_LAST_ROW);
+}
+
+/** Blank cells leave no trace, so only its place tells whether an amount is in the two insured columns. */
+function insuredEdgeOf(sheet: Sheet, totals: readonly Amount[]): number {
+  const [heading] = sortBy(sheet.labelsFor('insurerShare'), (label) => label.left);
+  const edges = [heading, totals[1]].flatMap((spot) => (spot ? spot.right + spot.height : []));
+  return edges.length > 0 ? Math.min(...edges) : 0;
+}
+
+function toRow(first: Amount, cells: readonly Amount[], insuredEdge: number): GridRow {
+  const insured = cells
+    .slice(0, 2)
+    .filter((cell) => cell.left < insuredEdge && !AFTER_TWO_ZEROS.test(cell.row.text.slice(0, cell.start)));
+  const [copayment = 0, insurerShare = 0] = insured.length === 2 ? insured.map((cell) => cell.value) : [];
+  return { first, copayment, insurerShare, uninsured: sumOf(cells.slice(insured.length)) };
+}
+
+/** A short receipt has no grid, but may list some uninsured items with their prices. */
+export function priceList(sheet: Sheet): Grid {
+  const prices = sheet.amounts.filter((amount) => amount.isGrouped);
+  return {
+    items: prices.map((first) => ({ first, copayment: 0, insurerShare: 0, uninsured: first.value })),
+    addsUp: false,
+    isAskew: false,
   };
 }
 

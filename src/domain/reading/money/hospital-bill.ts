@@ -1,12 +1,13 @@
 import { maxBy, unique } from '../../collections';
+import type { LabelName } from '../labels';
 import { nearest } from '../layout/neighbours';
 import { isRightOf, linesBelow } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
 import { columnThrough, columnUnder } from './columns';
 import type { Evidence } from './evidence';
 import { readGrid, type Grid } from './grid';
-import { amountsFor } from './pairing';
-import { fitOf, MAX_ROUNDING, roundingsOf, sumOf } from './sums';
+import { amountsFor, firstAmountFor, SETTLING_LABELS } from './pairing';
+import { fitOf, MAX_ROUNDING, roundingsOf } from './sums';
 
 /** The money on a hospital receipt: a grid of costs, and right of it a column that works out what to pay. */
 export interface HospitalBill {
@@ -16,17 +17,20 @@ export interface HospitalBill {
   cost?: Amount;
 }
 
+const COST_LABELS: LabelName[] = ['totalCost', 'medicineCost'];
+const SUMMARY_LABELS: LabelName[] = [...COST_LABELS, 'patientTotal', 'due'];
+
 const LONGEST_SUMMARY = 12;
 /** In heights of the text: how far under the amount before it the patient's total stands, at most. */
 const NEXT_CELL = 5;
 
 export function readHospitalBill(sheet: Sheet): HospitalBill {
-  const labelled = amountsFor(sheet, 'totalCost', 'patientTotal', 'due', 'alreadyPaid', 'paymentMethod');
+  const labelled = amountsFor(sheet, ...SUMMARY_LABELS, 'alreadyPaid', 'paymentMethod');
   // A landscape sheet repeats its totals on a stub, which lies further from the grid.
   const [item] = sheet.labelsFor('gridRow');
   const inner =
     nearest(labelled, (amount) => (item && isRightOf(item, amount) ? amount.right : Infinity)) ?? labelled[0];
-  if (!inner) return { grid: readGrid(sheet, [], undefined), summary: [] };
+  if (!inner) return { grid: { items: [], addsUp: false, isAskew: false }, summary: [] };
 
   const column = columnThrough(sheet, inner);
   const top = column.find((amount) => labelled.includes(amount)) ?? inner;
@@ -34,29 +38,28 @@ export function readHospitalBill(sheet: Sheet): HospitalBill {
     ({ y, value, isGrouped }) => y < top.y && value >= top.value && isGrouped === top.isGrouped,
   );
   const cost =
-    amountsFor(sheet, 'totalCost').find((amount) => column.includes(amount)) ??
+    amountsFor(sheet, ...COST_LABELS).find((amount) => column.includes(amount)) ??
     maxBy(above, (amount) => amount.value);
   const summary = column.slice(column.indexOf(cost ?? top)).slice(0, LONGEST_SUMMARY);
-  const edge = Math.min(
-    inner.right,
-    ...sheet
-      .labelsFor('totalCost', 'patientTotal', 'due')
-      .map((label) => (item && isRightOf(item, label) ? (label.left + label.right) / 2 : Infinity)),
-  );
-  const inGrid = sheet.amounts.filter((amount) => amount.left < edge && !summary.includes(amount));
-  return { grid: readGrid(sheet, inGrid, cost), summary, cost };
+  const beyondGrid = sheet.labelsFor(...SUMMARY_LABELS).filter((label) => item && isRightOf(item, label));
+  const edge = Math.min(inner.right, ...beyondGrid.map((label) => (label.left + label.right) / 2));
+  const rest = sheet.amounts.filter((amount) => amount.right < inner.right && !summary.includes(amount));
+  return { grid: readGrid(sheet, rest, cost, edge), summary, cost };
 }
 
 export function hospitalEvidence(sheet: Sheet, bill: HospitalBill): Evidence[] {
   const labelled = amountsFor(sheet, 'patientTotal');
   const inPlace = amountInPlace(sheet, bill);
   const shares = patientShares(sheet, bill);
-  const [due] = amountsFor(sheet, 'due');
-  const discount = sumOf(amountsFor(sheet, 'discount').slice(0, 1));
-  const deducted = discount + sumOf(amountsFor(sheet, 'alreadyPaid').slice(0, 1));
-  const evidence = unique([...labelled, ...bill.summary]).map((amount): Evidence => {
+  const discount = firstAmountFor(sheet, 'discount');
+  const deducted = discount + firstAmountFor(sheet, 'alreadyPaid');
+  const workedBack = amountsFor(sheet, ...SETTLING_LABELS)
+    .filter((amount) => deducted > 0 && bill.summary.includes(amount))
+    .map((amount) => ({ ...(labelled[0] ?? amount), value: amount.value + deducted }));
+
+  const printed = unique([...labelled, ...bill.summary]).map((amount): Evidence => {
     const isLabelled = labelled.includes(amount);
-    const copies = columnUnder(sheet, amount).filter((other) => other.value === amount.value);
+    const isSame = (other: Amount) => other.value === amount.value;
     // Some vendors take a discount off before this total.
     const results = isLabelled ? shares.flatMap((share) => [share, share - discount]) : shares;
     return {
@@ -64,17 +67,15 @@ export function hospitalEvidence(sheet: Sheet, bill: HospitalBill): Evidence[] {
       isLabelled,
       isInPlace: amount === inPlace,
       sums: checkSums(amount.value, results, bill.grid),
-      repeats: copies.length + Number(deducted > 0 && amount.value - deducted === due?.value),
+      repeats: columnUnder(sheet, amount).filter(isSame).length + Number(workedBack.some(isSame)),
     };
   });
-  // Where its own cell is misread, the total can be worked back from the money due.
-  const value = (due?.value ?? 0) + deducted;
-  const sums = fitOf(value, shares);
-  if (!due || !sums || evidence.some(({ amount }) => amount.value === value)) return evidence;
-  return [
-    ...evidence,
-    { amount: { ...(labelled[0] ?? due), value }, isLabelled: false, isInPlace: false, sums, repeats: 0 },
-  ];
+  // Where its own cell is misread, the money paid and the deductions still come to the total.
+  const unprinted = workedBack.flatMap((amount): Evidence[] => {
+    const sums = fitOf(amount.value, shares);
+    return sums ? [{ amount, isLabelled: false, isInPlace: false, sums, repeats: 0 }] : [];
+  });
+  return [...printed, ...unprinted];
 }
 
 /** The patient's total comes straight after the total cost or, on the 2024 form, after the insurer's total. */
@@ -94,8 +95,8 @@ function patientShares(sheet: Sheet, { grid: { totals }, cost }: HospitalBill): 
   if (totals?.insurerShare) insurerShares.push(totals.insurerShare);
   const shares = cost ? insurerShares.map((share) => cost.value - share) : [];
   if (totals) shares.push(totals.copayment + totals.uninsured);
-  const overCeiling = sumOf(amountsFor(sheet, 'overCeiling').slice(0, 1));
-  return shares.map((share) => share - overCeiling);
+  const overCeiling = firstAmountFor(sheet, 'overCeiling');
+  return shares.flatMap((share) => [share - overCeiling, share]);
 }
 
 function checkSums(value: number, results: readonly number[], { totals, addsUp }: Grid): Evidence['sums'] {

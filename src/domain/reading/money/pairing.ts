@@ -8,6 +8,9 @@ import { isSameColumn } from './columns';
 const REACH = { above: 1, below: 1.7, gap: 30 };
 const USUAL_DROP = 0.2;
 
+/** The labels of the money due, and of the money that changed hands. */
+export const SETTLING_LABELS: LabelName[] = ['due', 'received', 'paymentMethod', 'sum'];
+
 function offsetFrom(label: Spot, amount: Spot): number {
   const lines = linesBelow(label, amount);
   if (lines < -REACH.above || lines > REACH.below || !isRightOf(label, amount)) return Infinity;
@@ -29,4 +32,9 @@ export function amountBeside(sheet: Sheet, label: Label): Amount | undefined {
 
 export function amountsFor(sheet: Sheet, ...names: LabelName[]): Amount[] {
   return sheet.labelsFor(...names).flatMap((label) => amountBeside(sheet, label) ?? []);
+}
+
+/** In won: 0 where the row is empty or not printed. */
+export function firstAmountFor(sheet: Sheet, name: LabelName): number {
+  return amountsFor(sheet, name)[0]?.value ?? 0;
 }

@@ -2,11 +2,14 @@ import { sumBy } from '../../collections';
 import type { Part } from '../../model/document';
 import type { Form } from '../fields/form';
 import type { Verdict } from '../fields/verdict';
+import type { LabelName } from '../labels';
 import type { Sheet } from '../sheet';
 import { readDeductions } from './deductions';
 import { largestFirst, weighEvidence } from './evidence';
+import { priceList } from './grid';
 import { hospitalEvidence, readHospitalBill } from './hospital-bill';
-import { itemParts } from './items';
+import { findHeadings } from './item-headings';
+import { readItems } from './items';
 import { amountsFor } from './pairing';
 import { shortBillEvidence } from './short-bill';
 
@@ -32,20 +35,27 @@ export function readMoney(
     ];
     return { patientPaid: { doubt: form === 'unknown' ? 'notFound' : null, others }, parts: [] };
   }
-  const isFullForm =
-    form === 'hospitalReceipt' &&
-    (sheet.labelsFor('patientTotal', 'alreadyPaid').length > 0 ||
-      sheet.labelsFor('gridRow').length > FEW_ITEMS);
-  const bill = isFullForm ? readHospitalBill(sheet) : undefined;
+  const bill = hasGrid(sheet, form) ? readHospitalBill(sheet) : undefined;
   const patientPaid = weighEvidence(sheet, bill ? hospitalEvidence(sheet, bill) : shortBillEvidence(sheet));
   const total = patientPaid.chosen;
   if (!total || patientPaid.doubt === 'largestAmount') return { patientPaid, parts: [] };
 
-  const { alreadyPaid, notPaid } = readDeductions(sheet, total, patientPaid.doubt === null);
-  const items = bill ? itemParts(sheet, bill.grid, excludedWords, roomDays) : [];
+  const { alreadyPaid, notPaid, isExplained } = readDeductions(sheet, total, patientPaid.doubt === null);
+  const grid = bill?.grid ?? priceList(sheet);
+  // A medicine bag's notes on its drugs are level with amounts that are not theirs.
+  const headings = form === 'hospitalReceipt' ? findHeadings(sheet, grid, excludedWords, roomDays) : [];
+  const items = readItems(sheet, grid, headings);
   const sure = items.filter((item) => item.isSure).map((item) => item.part);
   const proposed = sumBy([...sure, ...notPaid], (part) => part.amount) <= total.value ? sure : [];
-  // An item that is seen but left out would be claimed in full, so the user has to look.
-  const doubt = patientPaid.doubt ?? (proposed.length < items.length ? 'sumsDisagree' : null);
+  // An item or a discount that is seen but left out would be claimed in full, so the user has to look.
+  const doubt =
+    patientPaid.doubt ?? (isExplained && proposed.length === items.length ? null : 'sumsDisagree');
   return { patientPaid: { ...patientPaid, doubt }, alreadyPaid, parts: [...proposed, ...notPaid] };
+}
+
+/** Most hospitals use the long form with a grid, and most pharmacies the short one, but either may use the other. */
+function hasGrid(sheet: Sheet, form: Form): boolean {
+  const has = (name: LabelName) => sheet.labelsFor(name).length > 0;
+  if (form === 'pharmacyReceipt') return has('patientTotal') && has('alreadyPaid');
+  return has('patientTotal') || has('alreadyPaid') || sheet.labelsFor('gridRow').length > FEW_ITEMS;
 }

@@ -1,5 +1,5 @@
-import { unique } from '../../collections';
-import { nearest } from '../layout/neighbours';
+import { sortBy, unique } from '../../collections';
+import { nearest, nearestBelow } from '../layout/neighbours';
 import { gapBetween, linesBelow, type Spot } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
 import { columnThrough, columnUnder } from './columns';
@@ -13,12 +13,14 @@ import { fitOf, startAddingUpTo, sumOf } from './sums';
  */
 interface Breakdown {
   cost: Amount;
-  /** Those of the three shares that are not 0. */
+  /** Those of the shares that are not 0. */
   shares: Amount[];
 }
 
 const MOST_CANDIDATES = 16;
 const SHARES = 3;
+/** Some forms list two kinds of uninsured cost. */
+const MOST_SHARES = 4;
 /** Pharmacies charge whole tens of won. */
 const UNIT = 10;
 /** In heights of the text. On a strip the amount can be under its label. */
@@ -26,7 +28,9 @@ const DRIFT = { above: 1.2, below: 1.8, gap: 20 };
 
 export function shortBillEvidence(sheet: Sheet): Evidence[] {
   const amounts = largestFirst(sheet).slice(0, MOST_CANDIDATES);
-  const [breakdown] = amounts.flatMap((cost) => breakdownUnder(sheet, cost) ?? []);
+  const [breakdown] = amounts.flatMap(
+    (cost) => breakdownUnder(sheet, cost) ?? breakdownBeside(sheet, cost) ?? [],
+  );
   const taken = amounts.filter(
     (amount) =>
       amount.value % UNIT === 0 && amount !== breakdown?.cost && !breakdown?.shares.includes(amount),
@@ -38,7 +42,7 @@ export function shortBillEvidence(sheet: Sheet): Evidence[] {
   const column = cost
     ? [cost, ...columnUnder(sheet, cost)]
     : amounts.slice(0, 1).flatMap((largest) => columnThrough(sheet, largest));
-  const owed = breakdown ? patientShares(breakdown) : [];
+  const owed = breakdown ? patientShares(sheet, breakdown) : [];
   const candidates = unique([
     ...labelled,
     ...beside(sheet.labelsFor('paymentMethod')),
@@ -57,15 +61,33 @@ export function shortBillEvidence(sheet: Sheet): Evidence[] {
 function breakdownUnder(sheet: Sheet, cost: Amount): Breakdown | undefined {
   const column = columnThrough(sheet, cost);
   const at = column.indexOf(cost);
-  const shares = startAddingUpTo(column.slice(at + 1, at + 1 + SHARES), cost.value, UNIT - 1);
+  const shares = startAddingUpTo(column.slice(at + 1, at + 1 + MOST_SHARES), cost.value, UNIT - 1);
   const isTop = column.slice(0, at).every((above) => !above.isGrouped || above.value < cost.value);
   return shares && isTop ? { cost, shares } : undefined;
 }
 
-/** What the patient may owe. Where one share is 0, the order alone doesn't say which. */
-function patientShares({ shares }: Breakdown): number[] {
+/** A guide sheet may lay the same amounts out in one row, under their labels. */
+function breakdownBeside(sheet: Sheet, cost: Amount): Breakdown | undefined {
+  const isUnderLabel = sheet
+    .labelsFor('medicineCost', 'totalCost')
+    .some((label) => nearestBelow(label, sheet.amounts) === cost);
+  const row = sheet.amounts.filter((amount) => amount.row === cost.row && amount.start > cost.start);
+  const shares = startAddingUpTo(
+    sortBy(row, (amount) => amount.start),
+    cost.value,
+    UNIT - 1,
+  );
+  return shares && isUnderLabel ? { cost, shares } : undefined;
+}
+
+/** What the patient may owe. Where only two shares are not 0, the order alone doesn't say which they are. */
+function patientShares(sheet: Sheet, { shares }: Breakdown): number[] {
   const [first = 0, second = 0] = shares.map((share) => share.value);
-  return shares.length === 2 ? [first, second, first + second] : [sumOf(shares) - second];
+  if (shares.length <= 2) return [first, second, first + second];
+  const [own, insurers] = [sheet.labelsFor('copayment')[0], sheet.labelsFor('insurerShare')[0]];
+  const isInsurerFirst =
+    own && insurers && (own.row === insurers.row ? own.start > insurers.start : own.y > insurers.y);
+  return [sumOf(shares) - (isInsurerFirst ? first : second)];
 }
 
 /** With one row misread, one of two sums is left: the cost less the insurer's share, or the two other shares. */
@@ -83,6 +105,7 @@ function checkPartly(amount: Amount, column: readonly Amount[]): Evidence['sums'
 
 function driftFrom(label: Spot, amount: Spot): number {
   const lines = linesBelow(label, amount);
-  const isNear = lines > -DRIFT.above && lines < DRIFT.below && gapBetween(label, amount) < DRIFT.gap;
-  return isNear && amount.right > label.left ? Math.abs(lines) : Infinity;
+  const gap = gapBetween(label, amount);
+  const isNear = lines > -DRIFT.above && lines < DRIFT.below && gap < DRIFT.gap;
+  return isNear && amount.right > label.left ? Math.abs(lines) + gap / DRIFT.gap : Infinity;
 }

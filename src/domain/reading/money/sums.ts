@@ -5,7 +5,7 @@ import type { Amount } from '../sheet';
 const ROUNDING_UNITS = [10, 100];
 export const MAX_ROUNDING = 99;
 
-export function sumOf(amounts: readonly Amount[]): number {
+export function sumOf(amounts: readonly { value: number }[]): number {
   return sumBy(amounts, (amount) => amount.value);
 }
 

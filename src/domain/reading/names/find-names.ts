@@ -5,14 +5,16 @@ import type { Label, Sheet } from '../sheet';
 import type { Cell } from '../text/cells';
 import { syllablesOf } from '../text/hangul';
 import { isInSentence } from '../text/prose';
-import { endsLikeName, holdsEnding, isCommonNoun, isPharmacyName, nameIn } from './spelling';
+import { endsLikeName, holdsEnding, isCommonNoun, isPharmacyName, mendEnding } from './endings';
+import { withoutLabel, withoutLetterSpacing, withoutOwner, withoutSpecks } from './tidy';
 
 /** Text that may be the name of the institution that issued the paper. */
 export interface Name extends Cell {
   /** It stands beside the issuer's label, or where the form puts that label's value. */
   isInPlace: boolean;
   endsWell: boolean;
-  isMended: boolean;
+  /** How much of its ending had to be put right, in syllables. */
+  mending: number;
 }
 
 /** In syllables. */
@@ -21,8 +23,7 @@ const MOST_NAMES = 12;
 /** In heights of the text. */
 const SAME_LINE = 0.6;
 const HALF_LINE = { from: 0.2, to: 0.9 };
-/** What is left of 상호 (trade name) where its first syllable was lost. */
-const LABEL_REMNANT = /^(?:.{0,8}\s)?호\s/;
+const WIDEST_GAP = 10;
 /** The grid has a row "flat rate (nursing hospital)". */
 const BRACKETED_END = /[([][^)]*원[^가-힣]*$/;
 
@@ -30,9 +31,16 @@ export function findNames(sheet: Sheet): Name[] {
   const cells = sheet.cells.filter((cell) => syllablesOf(cell.value).length >= SHORTEST_NAME);
   const named = cells.filter((cell) => holdsEnding(cell.value) && !isInSentence(cell));
   const labelled = unique(
-    sheet
-      .labelsFor('issuer')
-      .flatMap((label) => valueOf(sheet, label, named) ?? valueOf(sheet, label, cells) ?? []),
+    sheet.labelsFor('issuer').flatMap(
+      (label) =>
+        valueOf(sheet, label, named) ??
+        valueOf(
+          sheet,
+          label,
+          cells.filter((cell) => gapBetween(label, cell) < WIDEST_GAP),
+        ) ??
+        [],
+    ),
   );
   const inPlace = labelled.length > 0 ? labelled : betweenNumberAndPhone(sheet, cells);
   const departments = sheet
@@ -41,15 +49,23 @@ export function findNames(sheet: Sheet): Name[] {
   const elsewhere = named.filter(
     (cell) => !inPlace.includes(cell) && !departments.includes(cell) && !BRACKETED_END.test(cell.value),
   );
-  return [
-    ...inPlace.map((cell) => toName(cell, withOtherLine(sheet, cell), true)),
-    ...elsewhere.slice(-MOST_NAMES).map((cell) => toName(cell, cell.value.replace(LABEL_REMNANT, ''), false)),
-  ].filter((name) => (name.isInPlace || name.endsWell) && !isCommonNoun(name.value));
-}
-
-function toName(cell: Cell, text: string, isInPlace: boolean): Name {
-  const { name, isMended } = nameIn(text);
-  return { ...cell, value: name, isInPlace, endsWell: endsLikeName(name), isMended };
+  const toName = (cell: Cell): Name => {
+    const text = labelled.includes(cell)
+      ? withoutSpecks(withOtherLine(sheet, cell))
+      : withoutLabel(withoutSpecks(cell.value));
+    const { name, cost } = mendEnding(text);
+    const value = withoutOwner(withoutLetterSpacing(name));
+    return {
+      ...cell,
+      value,
+      isInPlace: inPlace.includes(cell),
+      endsWell: endsLikeName(value),
+      mending: cost,
+    };
+  };
+  return [...inPlace, ...elsewhere.slice(-MOST_NAMES)]
+    .map(toName)
+    .filter((name) => (name.isInPlace || name.endsWell) && !isCommonNoun(name.value));
 }
 
 /** The text on a label's right, unless the next label comes first, as it does where the cell is empty. */
@@ -81,7 +97,8 @@ function withOtherLine(sheet: Sheet, cell: Cell): string {
   const [upper, lower] = [-1, 1].map((side) =>
     sheet.cells.find((other) => {
       const lines = side * linesBelow(label, other);
-      return lines > HALF_LINE.from && lines < HALF_LINE.to && gapBetween(cell, other) === 0;
+      const isInCell = other.left > label.left && gapBetween(cell, other) === 0;
+      return isInCell && lines > HALF_LINE.from && lines < HALF_LINE.to;
     }),
   );
   if (!upper || !lower || ![upper, lower].includes(cell)) return cell.value;

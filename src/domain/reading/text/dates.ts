@@ -1,11 +1,12 @@
 import { dateFromParts, type IsoDate } from '../../dates';
 import { findInRows, rowOfText, type Printed, type Row } from '../layout/rows';
+import { differingPlaces } from './digits';
 
 /** A dash, a dot, 년 (year) or 월 (month), whatever one of those was misread as, or just the gap that it left. */
 const BREAK = '(?:\\s*[^\\d\\s]{1,2}\\s*|\\s+)';
 
 const SPELLINGS = [
-  `(20\\d\\d)${BREAK}(\\d\\d?)${BREAK}(\\d\\d?)`, // 2024-03-09, 2024. 3. 9., 2024년 03월 09일
+  `(20\\d\\d)${BREAK}(\\d\\d?)(?! ?년)${BREAK}(\\d\\d?)`, // 2024-03-09, 2024. 3. 9., 2024년 03월 09일
   '(20\\d\\d)[-.]?(\\d\\d)[-.]?(\\d\\d)(?!\\d|\\s?-\\s?(?!20\\d{6})\\d)', // 20240309, with no serial after it
   '([0-3]\\d) ?[-.,/년] ?(\\d\\d?) ?[-.,/월] ?(\\d\\d?)(?!\\d)', // 24.03.09
 ];
@@ -42,7 +43,7 @@ export function findTraces(rows: readonly Row[], date: IsoDate): Printed<IsoDate
 
 /** Two dates that differ in just one digit are suspect: in the day, only by a pair that recognizers confuse. */
 export function mayBeMisreadAs(printed: IsoDate, read: IsoDate): boolean {
-  const [at, ...more] = printed.split('').flatMap((digit, index) => (digit === read[index] ? [] : [index]));
+  const [at, ...more] = differingPlaces(printed, read);
   if (at === undefined || more.length > 0) return false;
   return at < 'YYYY-MM'.length || LOOK_ALIKE_DIGITS.includes([printed[at], read[at]].sort().join(''));
 }

@@ -15,7 +15,7 @@ const LOOK_ALIKES = new Set(
 
 /** What one wrong letter costs. A lost, added or wholly different syllable costs 1. */
 export const LOOK_ALIKE_COST = 0.25;
-const LETTER_COST = 0.4;
+export const LETTER_COST = 0.4;
 
 export function isSyllable(code: number): boolean {
   return code >= FIRST_SYLLABLE && code <= LAST_SYLLABLE;
