@@ -1,13 +1,16 @@
-import type { Database } from '@/db/database';
-import { readLedger } from '@/db/ledger';
+import type { Database, DatabaseFailure } from '@/db/database';
+import { readLedger, writeLedger } from '@/db/ledger';
 import { openDatabase } from '@/db/open';
-import { savePerson } from '@/domain/changes/people';
-import { deviceLanguage } from '@/i18n/language';
-import { terms } from '@/i18n/terms';
+import { Failure } from '@/domain/failure';
+import type { Ledger } from '@/domain/model/ledger';
+import { finishErasing } from '@/jobs/erase';
 import type { Platform } from '@/platform';
+import { IMAGES_FOLDER } from '@/platform/files/path';
 import { ClaimsStore } from '@/stores/claims-store';
 import { ClockStore } from '@/stores/clock-store';
+import { firstLedger } from '@/stores/first-ledger';
 import { LedgerStore } from '@/stores/ledger-store';
+import { LockStore } from '@/stores/lock-store';
 import { PagesStore } from '@/stores/pages-store';
 import { QueueStore } from '@/stores/queue-store';
 import { RemindersStore } from '@/stores/reminders-store';
@@ -21,28 +24,47 @@ export interface App {
   claims: ClaimsStore;
   reminders: RemindersStore;
   queue: QueueStore;
+  lock: LockStore;
   stop(): Promise<void>;
 }
 
-/** Opens the stored data and builds the stores on it. */
+/** Opens the stored data and builds the stores on it. Data that cannot be opened is left as it is. */
 export async function startApp(platform: Platform): Promise<App> {
-  const { files, cryptography, notifications } = platform;
-  await files.prepare();
+  await platform.files.prepare();
+  await finishErasing(platform);
   const database = await openDatabase();
+  try {
+    return await startStores(platform, database, await openLedger(platform, database));
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
 
+async function openLedger({ files, cryptography }: Platform, database: Database): Promise<Ledger> {
+  const stored = await database.read(readLedger).catch((cause: unknown) => {
+    throw new Failure<DatabaseFailure>('databaseDamaged', { cause });
+  });
+  if (stored.people.size > 0) return stored;
+
+  // Every ledger has a person, so images without one have lost their rows, and the sweep would take them all.
+  if ((await files.list(IMAGES_FOLDER)).length > 0) throw new Failure<DatabaseFailure>('databaseMissing');
+  const first = firstLedger(cryptography.randomId);
+  await database.write((sql) => writeLedger(sql, stored, first));
+  return first;
+}
+
+async function startStores(platform: Platform, database: Database, stored: Ledger): Promise<App> {
+  const { files, cryptography, notifications } = platform;
   const clock = new ClockStore();
   const pages = new PagesStore(database, platform);
-  const ledger = new LedgerStore(await database.read(readLedger), database, pages, cryptography.randomId);
+  const ledger = new LedgerStore(stored, database, pages, cryptography.randomId);
   const claims = new ClaimsStore(ledger, clock);
   const reminders = new RemindersStore(database, notifications, { ledger, claims, clock });
   const queue = new QueueStore(database, platform, { ledger, pages, claims, clock });
+  const lock = new LockStore(platform.lock, ledger);
 
-  if (ledger.current.people.size === 0) {
-    await ledger.apply(
-      savePerson({ id: cryptography.randomId(), label: terms[deviceLanguage()].me, sharePercent: 100 }),
-    );
-  }
-  const running = [await queue.start(), clock.start(), reminders.start()];
+  const running = [await queue.start(), clock.start(), reminders.start(), lock.start()];
   // The first screen does not wait for the sweeps, and what they fail to remove waits for the next start.
   const swept = Promise.allSettled([pages.sweep(), files.sweepTemporary()]);
 
@@ -51,5 +73,5 @@ export async function startApp(platform: Platform): Promise<App> {
     await swept;
     await database.close();
   };
-  return { platform, database, clock, pages, ledger, claims, reminders, queue, stop };
+  return { platform, database, clock, pages, ledger, claims, reminders, queue, lock, stop };
 }

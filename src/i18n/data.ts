@@ -16,6 +16,22 @@ export const dataText = defineMessages({
       action: 'Delete everything',
     },
     deleted: { title: 'All data was deleted', message: 'Backups and PDFs that you saved elsewhere remain.' },
+    deleteFailed: {
+      title: 'Deleting did not finish',
+      message: 'Some files may be left. Please delete all data again.',
+    },
+    startOver: 'Start again from the photos',
+    confirmStartOver: {
+      title: 'Start again from the photos?',
+      message:
+        'Each photo is read again and waits for your review. Your cases, masks, rules and the record of what you submitted are lost.',
+      action: 'Start again',
+    },
+    gathering: 'Gathering the photos',
+    startedOver: {
+      title: 'Your photos are waiting for review',
+      message: 'Take care not to claim again what you had already submitted.',
+    },
   },
   ko: {
     title: '데이터와 개인정보',
@@ -32,5 +48,21 @@ export const dataText = defineMessages({
       action: '모두 삭제',
     },
     deleted: { title: '모든 데이터를 삭제했어요', message: '다른 곳에 저장한 백업과 PDF는 그대로 있어요.' },
+    deleteFailed: {
+      title: '삭제를 끝내지 못했어요',
+      message: '파일이 남아 있을 수 있어요. 모든 데이터 삭제를 한 번 더 해 주세요.',
+    },
+    startOver: '사진으로 다시 시작하기',
+    confirmStartOver: {
+      title: '사진으로 다시 시작할까요?',
+      message:
+        '남아 있는 사진을 다시 읽어서 하나씩 확인해요. 청구 건, 가린 부분, 규정, 제출 내역은 사라져요.',
+      action: '다시 시작',
+    },
+    gathering: '사진을 모으고 있어요',
+    startedOver: {
+      title: '사진이 확인을 기다리고 있어요',
+      message: '이미 제출한 영수증을 다시 청구하지 않도록 살펴 주세요.',
+    },
   },
 });

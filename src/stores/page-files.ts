@@ -3,14 +3,15 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import type { MaskStroke, Page } from '@/domain/model/page';
 import { burnStrokes } from '@/jobs/burn-strokes';
 import type { Platform } from '@/platform';
-
-export const IMAGES_FOLDER = 'images';
+import { IMAGES_FOLDER } from '@/platform/files/path';
 
 const THUMBNAIL = { maxPixels: 120_000, quality: 0.7 };
 
 export function pathsOf({ originalPath, maskedPath, thumbnailPath }: Page): string[] {
   return maskedPath ? [originalPath, maskedPath, thumbnailPath] : [originalPath, thumbnailPath];
 }
+
+export const isOriginal = (path: string): boolean => !/-small|-masked/.test(path);
 
 /** Writes a page's images, always under new names, and remembers them in case their row is never stored. */
 export class PageFiles {

@@ -6,13 +6,14 @@ import { pagesTable, readOrphanPages, readPathsInUse } from '@/db/pages';
 import type { ImageToExport, Page } from '@/domain/model/page';
 import { rowOf } from '@/domain/model/rows';
 import type { Platform } from '@/platform';
+import { IMAGES_FOLDER } from '@/platform/files/path';
 import type { Jpeg } from '@/platform/images/types';
 
-import { IMAGES_FOLDER, PageFiles, pathsOf } from './page-files';
+import { PageFiles, pathsOf } from './page-files';
 
 type PageFacts = Partial<Pick<Page, 'reading' | 'idRegions' | 'imageHash' | 'strokes' | 'checkedByEye'>>;
 
-const UNREAD: Required<PageFacts> = {
+export const UNREAD: Required<PageFacts> = {
   reading: null,
   idRegions: [],
   imageHash: null,
@@ -93,15 +94,23 @@ export class PagesStore {
     });
   }
 
-  /** Removes the rows and files that nothing refers to. For start-up, when no deletion can be undone. */
+  /**
+   * Removes the rows and files that nothing refers to. For start-up, when no deletion can be undone. A damaged
+   * index can leave rows out of an answer with no error, so the database is verified before anything goes.
+   */
   async sweep(): Promise<void> {
     const orphans = await this.database.read(readOrphanPages);
-    if (orphans.length > 0) await this.remove(orphans.map((page) => page.id));
+    if (orphans.length > 0) {
+      await this.database.verify();
+      await this.remove(orphans.map((page) => page.id));
+    }
 
     // Listing thousands of files is slow, so saves go on meanwhile. By its turn, each has its row or has failed.
     const stored = await this.platform.files.list(IMAGES_FOLDER);
     const inUse = await this.inTurn(() => this.database.read(readPathsInUse));
-    await this.discard(stored.filter((path) => !inUse.has(path)));
+    const strays = stored.filter((path) => !inUse.has(path));
+    if (strays.length > 0) await this.database.verify();
+    await this.discard(strays);
   }
 
   private store(

@@ -1,4 +1,11 @@
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Fragment,
+  useMemo,
+  useState,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 
 import { common } from '@/i18n/common';
 import { useText } from '@/i18n/language';
@@ -14,8 +21,13 @@ interface OpenQuestion extends Question<unknown> {
   settle(index?: number): void;
 }
 
+interface DialogProviderProps extends PropsWithChildren {
+  /** Goes around the screens and their sheets alike, as the lock has to. */
+  frame?: ComponentType<PropsWithChildren>;
+}
+
 /** Hosts the app's sheets, and shows dialogs one at a time in the order in which they were asked for. */
-export function DialogProvider({ children }: PropsWithChildren): ReactNode {
+export function DialogProvider({ frame: Frame = Fragment, children }: DialogProviderProps): ReactNode {
   const text = useText(common);
   const [[current], setQueue] = useState<OpenQuestion[]>([]);
 
@@ -47,10 +59,12 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <DialogContext value={dialog}>
-      <OverlayHost>
-        {children}
-        {current && <DialogSheet {...current} />}
-      </OverlayHost>
+      <Frame>
+        <OverlayHost>
+          {children}
+          {current && <DialogSheet {...current} />}
+        </OverlayHost>
+      </Frame>
     </DialogContext>
   );
 }

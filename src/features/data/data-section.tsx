@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
@@ -13,7 +14,9 @@ import { Card, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Heading } from '@/ui/text';
 
+import { LockRow } from '../lock/lock-row';
 import { useApp } from '../shell/use-app';
+import { useDeleteAll } from './use-delete-all';
 
 /** The part of Settings that looks after the stored data, with its heading. */
 export const DataSection = observer(function DataSection(): ReactNode {
@@ -31,11 +34,13 @@ export const DataSection = observer(function DataSection(): ReactNode {
           onPress={() => router.navigate('/settings/backup')}
         />
         <ListRow icon={ArchiveRestore} title={text.restore} onPress={() => router.navigate('/restore')} />
+        <LockRow />
         <ListRow
           icon={Stethoscope}
           title={text.checkDevice}
           onPress={() => router.navigate('/settings/check')}
         />
+        <ListRow destructive icon={Trash} title={text.deleteAll} trailing={null} onPress={useDeleteAll()} />
       </Card>
     </Stack>
   );

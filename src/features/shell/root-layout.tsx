@@ -1,31 +1,21 @@
 import { router, Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { DialogProvider } from '@/ui/dialog-provider';
 import { useColors } from '@/ui/theme';
 
 import { AppGate } from './app-gate';
+import { AppWindow } from './app-window';
 import { UndoBar } from './undo-bar';
 import { useApp } from './use-app';
-import { useBrowserTab } from './use-browser-tab';
 
 export function RootLayout(): ReactNode {
-  useBrowserTab();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().ground }}>
-      <StatusBar style="auto" />
-      <KeyboardProvider>
-        <AppGate>
-          <DialogProvider>
-            <Screens />
-            <UndoBar />
-          </DialogProvider>
-        </AppGate>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <AppWindow>
+      <AppGate>
+        <Screens />
+        <UndoBar />
+      </AppGate>
+    </AppWindow>
   );
 }
 

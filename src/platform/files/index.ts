@@ -4,12 +4,12 @@ import { Image } from 'expo-image';
 
 import { Failure, type StorageFailure } from '@/domain/failure';
 
-import { segmentsOf } from './path';
+import { IMAGES_FOLDER, segmentsOf } from './path';
 import { temporaryFolders } from './temporary';
 import type { Files } from './types';
 import { appendBytes, explainWriteError } from './write-file';
 
-const DATA_FOLDERS = ['images', 'SQLite'];
+const DATA_FOLDERS = [IMAGES_FOLDER, 'SQLite'];
 
 function fileAt(path: string): File {
   return new File(Paths.document, ...segmentsOf(path));

@@ -1,3 +1,5 @@
+export const IMAGES_FOLDER = 'images';
+
 /** Where PDFs, backups and tables wait to be shared. */
 export const OUTGOING_FOLDER = 'outgoing';
 

@@ -1,0 +1,83 @@
+import { makeObservable, observableRef, runInAction } from 'mobx';
+import pLimit from 'p-limit';
+
+import { startApp, type App } from '@/bootstrap';
+import { isFailure } from '@/domain/failure';
+import type { Explanation } from '@/i18n/failures';
+import type { Platform } from '@/platform';
+
+import { inOnlyTab } from './only-tab';
+
+const KNOWN_PROBLEMS = ['databaseDamaged', 'databaseMissing', 'databaseTooNew', 'storageFull'] as const;
+
+export type StartProblem = (typeof KNOWN_PROBLEMS)[number] | 'openElsewhere' | 'unexpected';
+
+type Outcome = { app: App } | { problem: StartProblem };
+
+/** One try at starting the app. Its notice says how the work before it went. */
+export type Launch = Outcome & { id: number; notice?: Explanation };
+
+/** What the user is told after work on the stored data. Cancelled work needs no word. */
+interface Endings {
+  done: Explanation;
+  failed: Explanation;
+  storageFull?: Explanation;
+}
+
+/** Starts and stops the app, one step at a time. */
+export class Launcher {
+  /** Null until the first try has ended. */
+  launch: Launch | null = null;
+  private running: App | null = null;
+  private readonly inTurn = pLimit(1);
+
+  constructor(readonly platform: Platform) {
+    makeObservable(this, { launch: observableRef });
+  }
+
+  start(): Promise<void> {
+    return this.inTurn(async () => this.show(await this.tryToStart()));
+  }
+
+  /** Stops the app, does work that needs the stored data to itself, and starts on whatever is then stored. */
+  whileStopped(work: () => Promise<void>, { done, failed, storageFull = failed }: Endings): Promise<void> {
+    const explain = (error: unknown): Explanation | undefined => {
+      if (isFailure(error, 'cancelled')) return undefined;
+      return isFailure(error, 'storageFull') ? storageFull : failed;
+    };
+    return this.inTurn(async () => {
+      const notice = await this.stopRunning()
+        .then(work)
+        .then(() => done, explain);
+      this.show(await this.tryToStart(), notice);
+    });
+  }
+
+  stop(): Promise<void> {
+    return this.inTurn(() => this.stopRunning());
+  }
+
+  private async tryToStart(): Promise<Outcome> {
+    try {
+      const app = await inOnlyTab(
+        () => startApp(this.platform),
+        () => this.show({ problem: 'openElsewhere' }),
+      );
+      app.database.onDamage = () => this.show({ problem: 'databaseDamaged' });
+      this.running = app;
+      return { app };
+    } catch (error) {
+      return { problem: KNOWN_PROBLEMS.find((code) => isFailure(error, code)) ?? 'unexpected' };
+    }
+  }
+
+  private async stopRunning(): Promise<void> {
+    const { running } = this;
+    this.running = null;
+    await running?.stop();
+  }
+
+  private show(outcome: Outcome, notice?: Explanation): void {
+    runInAction(() => (this.launch = { ...outcome, notice, id: (this.launch?.id ?? 0) + 1 }));
+  }
+}
