@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useColors } from '@/ui/theme';
 
+import { FileDrop } from '../capture/file-drop';
 import { AppGate } from './app-gate';
 import { AppWindow } from './app-window';
 import { UndoBar } from './undo-bar';
@@ -14,6 +15,7 @@ export function RootLayout(): ReactNode {
       <AppGate>
         <Screens />
         <UndoBar />
+        <FileDrop />
       </AppGate>
     </AppWindow>
   );
