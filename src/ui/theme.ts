@@ -46,7 +46,13 @@ export function useColors(): Colors {
 }
 
 /** Marks drawn over a photo. Paper is white in either theme. */
-export const onPaper = { danger: '#E02424', accent: '#0B7A55', accentWash: '#0B7A5526', paint: '#000000' };
+export const onPaper = {
+  danger: '#E02424',
+  accent: '#0B7A55',
+  accentWash: '#0B7A5526',
+  paint: '#000000',
+  sheet: '#FFFFFF',
+};
 
 /** What a colour means, as a text colour and the ground that goes with it. */
 export const tones = {
