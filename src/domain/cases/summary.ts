@@ -26,7 +26,7 @@ export interface CaseSummary extends WorkedCase {
 
 export function summarize(ledger: Ledger, worked: WorkedCase, today: IsoDate): CaseSummary {
   const { documents } = worked;
-  const institutions = unique(documents.map((document) => document.institutionName).filter(Boolean));
+  const institutions = institutionsOf(documents);
   const deadline = deadlineOf(ledger, worked);
   const known = { ...worked, institutions, deadline, status: statusOf(ledger, worked) };
   if (worked.submitted) return { ...known, lacks: null, missingPapers: [], urgency: null };
@@ -42,6 +42,10 @@ export function summarize(ledger: Ledger, worked: WorkedCase, today: IsoDate): C
 export function statusOf(ledger: Ledger, { id, submitted }: Case): CaseStatus {
   if (submitted) return 'submitted';
   return lackOf(documentsByCase(ledger).get(id) ?? []) ? 'draft' : 'ready';
+}
+
+export function institutionsOf(documents: readonly Document[]): string[] {
+  return unique(documents.map((document) => document.institutionName).filter(Boolean));
 }
 
 function lackOf(documents: readonly Document[]): CaseSummary['lacks'] {

@@ -2,10 +2,11 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import { Failure } from '@/domain/failure';
+import { A4_POINTS } from '@/domain/report/page-layout';
 
 import { discardTemporary } from '../files/temporary';
 import { explainWriteError } from '../files/write-file';
-import { A4_POINTS, onPaper } from './paper';
+import { onPaper } from './paper';
 import type { Printer, PrinterFailure } from './types';
 
 /** Neither system answers if its web view dies while printing. */

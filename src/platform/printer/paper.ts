@@ -1,7 +1,10 @@
 import type { Size } from '@/domain/geometry';
 
-export const A4_POINTS: Size = { width: 595, height: 842 };
 export const A4_PIXELS: Size = { width: 794, height: 1123 };
+
+/** The browser build's Korean face. A phone has its own. */
+export const FONT_STYLESHEET = '/fonts/pretendard.css';
+export const FONT_LINK = `<link rel="stylesheet" href="${FONT_STYLESHEET}">`;
 
 const POLICY = "default-src 'none'; style-src 'self' 'unsafe-inline'; font-src 'self' data:; img-src data:";
 
@@ -13,7 +16,7 @@ export function onPaper(html: string): string {
 <meta name="viewport" content="width=${A4_PIXELS.width}">
 <style>
   @page { size: A4; margin: 0 }
-  html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none }
+  html { background: #fff; -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none }
   body { margin: 0; font-family: 'Pretendard Variable', 'Apple SD Gothic Neo', sans-serif }
   .page { box-sizing: border-box; width: ${A4_PIXELS.width}px }
   .page ~ .page { break-before: page }

@@ -1,10 +1,12 @@
 // A page cannot get at the browser's own PDF printer, so each sheet becomes an image.
-import { PDFDocument } from '@cantoo/pdf-lib';
+import type { PDFDocument } from '@cantoo/pdf-lib';
 import { domToJpeg } from 'modern-screenshot';
 
-import { A4_PIXELS, A4_POINTS, onPaper } from './paper';
+import { A4_POINTS } from '@/domain/report/page-layout';
 
-const FONT_STYLESHEET = '/fonts/pretendard.css';
+import { A4_PIXELS, FONT_LINK, FONT_STYLESHEET, onPaper } from './paper';
+import { loadPdfLib } from './pdf-lib';
+
 const PHOTO = { width: A4_PIXELS.width, scale: 2, quality: 0.85, backgroundColor: '#fff' };
 const CSS_URL = /url\("?(.+?)"?\)/;
 
@@ -12,7 +14,7 @@ async function layOut(frame: HTMLIFrameElement, html: string): Promise<Document>
   frame.sandbox.add('allow-same-origin');
   frame.inert = true;
   frame.style.cssText = `position: fixed; right: 100vw; border: 0; width: ${A4_PIXELS.width}px; height: ${A4_PIXELS.height}px`;
-  frame.srcdoc = onPaper(`<link rel="stylesheet" href="${FONT_STYLESHEET}">${html}`);
+  frame.srcdoc = onPaper(FONT_LINK + html);
   await new Promise((resolve) => {
     frame.onload = resolve;
     document.body.append(frame);
@@ -66,6 +68,7 @@ export async function photographPages(html: string): Promise<Uint8Array<ArrayBuf
   try {
     const paper = await layOut(frame, html);
     const fontFaces = await inlineFontsInUse(paper);
+    const { PDFDocument } = await loadPdfLib();
     const pdf = await PDFDocument.create({ updateMetadata: false });
     for (const page of paper.querySelectorAll('section.page')) await addPage(pdf, page, fontFaces);
     return new Uint8Array(await pdf.save());
