@@ -21,7 +21,7 @@ const amountOf = (parts: readonly Part[]): number => sumBy(parts, (part) => part
 export function settleStay(ledger: Ledger, changed: Document): Ledger {
   if (!isStayBill(changed)) return ledger;
   const stay = [...ledger.documents.values()].filter((each) => isStayBill(each) && isSameStay(each, changed));
-  if (![changed, ...stay].some((document) => document.marks.bill === 'interim')) return ledger;
+  if (![changed, ...stay].some(mayBeInterim)) return ledger;
 
   const bills = sortBy(
     stay,
@@ -40,9 +40,7 @@ export function settleStay(ledger: Ledger, changed: Document): Ledger {
 }
 
 function takeOffRepeats(bill: Bill, earlier: readonly Bill[]): void {
-  const included = earlier.filter(
-    ({ document }) => document.marks.bill === 'interim' && covers(bill.document, document),
-  );
+  const included = earlier.filter(({ document }) => isInterimOf(bill.document, document));
   const claimedElsewhere = sumBy(included, ({ document, repeated }) => document.patientPaid - repeated);
   let twice = Math.min(bill.document.marks.alreadyPaid ?? 0, claimedElsewhere) - bill.repeated;
 
@@ -60,8 +58,18 @@ function toDocument({ document, repeated }: Bill): Document {
   return { ...document, parts: repeated > 0 ? [...ownParts(document), repeat] : ownParts(document) };
 }
 
-function isStayBill({ marks }: Document): boolean {
-  return marks.bill === 'interim' || Boolean(marks.alreadyPaid);
+/** The tick that tells an interim bill from a final one is often not read. */
+function mayBeInterim({ type, marks }: Document): boolean {
+  return marks.bill ? marks.bill === 'interim' : type === 'receipt' && marks.lastDay !== undefined;
+}
+
+function isInterimOf(final: Document, bill: Document): boolean {
+  const endsEarlier = (bill.marks.lastDay ?? '') < (final.marks.lastDay ?? '');
+  return mayBeInterim(bill) && covers(final, bill) && (bill.marks.bill === 'interim' || endsEarlier);
+}
+
+export function isStayBill(document: Document): boolean {
+  return mayBeInterim(document) || Boolean(document.marks.alreadyPaid);
 }
 
 function isSameStay(a: Document, b: Document): boolean {

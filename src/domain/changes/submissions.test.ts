@@ -76,6 +76,7 @@ describe('a stay’s interim bill is claimed once', () => {
   test.each([
     ['interim first', interim, final, false],
     ['final first', final, interim, false],
+    ['with its tick unread', { ...interim, marks: { lastDay: '2025-03-14' } }, final, false],
     ['interim first and submitted', interim, final, true],
     ['final first and submitted', final, interim, true],
   ])('%s', (_, first, second, isSubmitted) => {
@@ -83,6 +84,12 @@ describe('a stay’s interim bill is claimed once', () => {
     if (isSubmitted) submit(saved);
     builder.add(second);
     expect(estimate()).toMatchObject({ paid: 1_400_000, excluded: 400_000, claim: 990_000 });
+  });
+
+  test('but another bill for the same days is no interim bill', () => {
+    builder.add({ ...interim, marks: { lastDay: final.marks.lastDay } });
+    builder.add(final);
+    expect(estimate().excluded).toBe(0);
   });
 
   test('and counts again in the final bill once it is deleted', () => {
