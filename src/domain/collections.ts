@@ -37,6 +37,17 @@ export function maxBy<T>(items: Iterable<T>, keyOf: (item: T) => number | string
   return best?.item;
 }
 
+/** The middle value, by weight. Of no items it is 0. */
+export function median<T>(
+  items: readonly T[],
+  valueOf: (item: T) => number,
+  weightOf: (item: T) => number = () => 1,
+): number {
+  let rest = sumBy(items, weightOf) / 2;
+  const middle = sortBy(items, valueOf).find((item) => (rest -= weightOf(item)) <= 0);
+  return middle === undefined ? 0 : valueOf(middle);
+}
+
 export function unique<T>(items: Iterable<T>): T[] {
   return [...new Set(items)];
 }

@@ -21,6 +21,13 @@ export function typedPage(table: string) {
   return { width: 8 * COLUMN, height: rows.length * LINE, boxes: boxesOf({ blocks }) };
 }
 
+/** The page with the recognizer unsure of the box that holds a text. */
+export function unsureOf(text: string, table: string) {
+  const page = typedPage(table);
+  page.boxes.find((box) => box.text === text).confidence = 0.4;
+  return page;
+}
+
 export function read(page, excludedWords = DEFAULT_EXCLUDED_WORDS) {
   return readPaper(typeof page === 'string' ? typedPage(page) : page, { today: '2026-01-01', excludedWords });
 }

@@ -1,4 +1,4 @@
-import { hospitalReceipt, read } from '../../../../test/support/typed-page';
+import { hospitalReceipt, read, typedPage, unsureOf } from '../../../../test/support/typed-page';
 
 const fieldsOf = (changes) => read(hospitalReceipt(changes)).fields;
 
@@ -11,6 +11,24 @@ describe('the treatment date', () => {
       expect(marks.lastDay).toBe('2025-03-14');
     },
   );
+
+  it('is the first day of a period that wraps in its cell', () => {
+    const page = typedPage('진료비 영수증\n진료기간 | 2025.03.10 부터\n| 2025.03.14 까지\n\n2025년 3월 14일');
+    page.boxes[3].corners.forEach((corner) => (corner.y -= 18));
+    const { fields, marks } = read(page);
+    expect([fields.treatmentDate.value, marks.lastDay]).toEqual(['2025-03-10', '2025-03-14']);
+  });
+
+  it('counts a digit once where two overlapping boxes both hold it', () => {
+    const page = typedPage('처방전\n교부번호 | 2025 | 5년03월10일');
+    page.boxes[3].corners.forEach((corner) => (corner.x -= 136));
+    expect(read(page).fields.treatmentDate).toMatchObject({ value: '2025-03-10', doubt: null });
+  });
+
+  it('is not a chart number that looks like a date', () => {
+    const page = hospitalReceipt({ periodLabel: '' }).replace('00481516', '20190412');
+    expect(read(page).fields.treatmentDate).toMatchObject({ value: '2025-03-10', doubt: null });
+  });
 
   it("is known by its place where its label is unread, and is not the form's revision", () => {
     const title = '[별지 제6호서식] <개정 2024. 7. 18.>\n진료비 계산서·영수증';
@@ -36,9 +54,19 @@ describe('the payment date', () => {
     ['its label', '수납일시: 2025/03/12 14:05\n2025년 04월 21일', '2025-03-12', null],
     ['a foot with the day of treatment', '2025 년 | 03 월 | 10 일', '2025-03-10', null],
     ['a foot that is only partly read', '2025 년 | 월 | 10 일', '2025-03-10', 'hardToRead'],
+    ['a foot that is misread as an earlier day', '2023년 03월 10일', '2025-03-10', 'hardToRead'],
     ['a label, though it is before the treatment', '수납일 2025-02-21', '2025-02-21', 'unconfirmed'],
   ])('comes from %s', (_, foot, value, doubt) => {
     expect(fieldsOf({ foot }).paymentDate).toMatchObject({ value, doubt });
+  });
+
+  it('is not moved later by a digit that the recognizer was unsure of', () => {
+    const foot = '수납일 2025-03-18';
+    expect(read(unsureOf(foot, hospitalReceipt({ foot }))).fields.paymentDate).toMatchObject({
+      value: '2025-03-10',
+      doubt: 'hardToRead',
+      candidates: [{ value: '2025-03-18' }],
+    });
   });
 
   it.each(['2025년 09월 22일', '발행일시 : 2025-09-22 10:31:07'])(

@@ -31,9 +31,23 @@ it.each([
   ['□외래 ■입원 (■퇴원 □중간)', 'final'],
   ['입원(중간)', 'interim'],
   ['[V]외래 [ ]입원 ([ ]퇴원 [1]중간)', undefined],
+  ['뷁 그중간)', undefined],
   ['외래 입원 (퇴원 중간)', undefined],
 ])('reads the kind of bill from %s', (ticks, bill) => {
   expect(read(hospitalReceipt({ title: `${ticks} 진료비 계산서·영수증` })).marks.bill).toBe(bill);
+});
+
+it.each([
+  ['2 / 3 페이지', 2],
+  ['Page 1 of 2', 1],
+  ['페이지: 3/2', undefined],
+  ['2025/03/10 페이지', undefined],
+])("reads the page's number in %s", (text, number) => {
+  expect(read(text).marks.pageNumber).toBe(number);
+});
+
+it('leaves out a receipt number that a speck has cut short', () => {
+  expect(read(hospitalReceipt().replace('-000271', '-00(0271')).marks.receiptNumber).toBeUndefined();
 });
 
 it.each([

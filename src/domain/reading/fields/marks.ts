@@ -9,7 +9,7 @@ import type { Label, Sheet } from '../sheet';
 const BUSINESS_NUMBER = /(?<!\d-?)(\d{3})[ -]{0,3}(\d{2})[ -]{0,3}(\d{5})(?!-?\d)/g;
 const CHECK_WEIGHTS = [1, 3, 7, 1, 3, 7, 1, 3, 5];
 
-const SERIAL = /(?<![\w*][ ,.~-]{0,3})[A-Z]{0,2}\d{3,}(?: ?- ?\d+){0,2}(?![ ,.~-]{0,3}[\w*년]|\S\d)/g;
+const SERIAL = /(?<![\w*][ ,.~-]{0,3}|\d\S)[A-Z]{0,2}\d{3,}(?: ?- ?\d+){0,2}(?![ ,.~-]{0,3}[\w*년]|\S\d)/g;
 const DATE = /^\d{4}-\d\d-\d\d$/;
 
 /** "2 / 3 페이지" (page), "Page 2 of 3", "페이지: 2/3". */

@@ -1,9 +1,10 @@
+import { median } from '../../collections';
 import { boundsOf, toFractions, type Point, type Rect } from '../../geometry';
 import type { RecognizedPage } from '../../recognition';
 import { fitBend, type Slope } from './bend';
 import { chainBoxes, type LevelBox } from './rows';
 import type { Spot } from './spot';
-import { measureTilt, median, type Strip } from './tilt';
+import { measureTilt, type Strip } from './tilt';
 
 export interface StraightPage {
   /** The boxes of each printed line, from the left. */

@@ -1,4 +1,4 @@
-import { groupBy, maxBy, sortBy, sumBy } from '../../collections';
+import { groupBy, maxBy, median, sumBy } from '../../collections';
 import type { Point, Size } from '../../geometry';
 import type { TextBox } from '../../recognition';
 
@@ -14,16 +14,6 @@ const TILT_STEP = DEGREE / 4;
 /** How much better than no tilt another angle must line the boxes up, since a few always line up by chance. */
 const CLEAR_GAIN = 1.15;
 const FEW_BOXES = 60;
-
-export function median<T>(
-  items: readonly T[],
-  valueOf: (item: T) => number,
-  weightOf: (item: T) => number = () => 1,
-): number {
-  let rest = sumBy(items, weightOf) / 2;
-  const middle = sortBy(items, valueOf).find((item) => (rest -= weightOf(item)) <= 0);
-  return middle === undefined ? 0 : valueOf(middle);
-}
 
 /** Measures the boxes, and the angle at which their page was photographed. */
 export function measureTilt(boxes: readonly TextBox[]): { strips: Strip[]; tilt: number } {

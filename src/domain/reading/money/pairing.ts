@@ -4,16 +4,18 @@ import { gapBetween, isRightOf, linesBelow, type Spot } from '../layout/spot';
 import type { Amount, Label, Sheet } from '../sheet';
 import { isSameColumn } from './columns';
 
-/** In heights of the text. A label often has a formula under it, and its amount is level with either. */
-const REACH = { above: 1, below: 1.7, gap: 30 };
+/** In heights of the text. Where a label has a formula under it, its amount is level with either. */
+const REACH = { above: 1, below: 1.25, belowFormula: 1.7, gap: 30 };
+const WITHOUT_FORMULA: LabelName[] = ['alreadyPaid', 'discount', 'paymentMethod', 'sum'];
 const USUAL_DROP = 0.2;
 
 /** The labels of the money due, and of the money that changed hands. */
 export const SETTLING_LABELS: LabelName[] = ['due', 'received', 'paymentMethod', 'sum'];
 
-function offsetFrom(label: Spot, amount: Spot): number {
+function offsetFrom(label: Label, amount: Spot): number {
   const lines = linesBelow(label, amount);
-  if (lines < -REACH.above || lines > REACH.below || !isRightOf(label, amount)) return Infinity;
+  if (lines > REACH.below && WITHOUT_FORMULA.includes(label.value)) return Infinity;
+  if (lines < -REACH.above || lines > REACH.belowFormula || !isRightOf(label, amount)) return Infinity;
   const gap = gapBetween(label, amount);
   return gap > REACH.gap ? Infinity : Math.abs(lines - USUAL_DROP) + gap / REACH.gap;
 }

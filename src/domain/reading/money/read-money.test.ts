@@ -87,6 +87,29 @@ describe("a pharmacy receipt's amount", () => {
     }
   });
 
+  it.each([
+    [
+      'in one row under their labels',
+      `약제비총액 | 본인부담금 | 보험자부담금 | 비급여 | 총수납금액
+      19,550 | 5,200 | 12,250 | 2,100 | 7,300`,
+    ],
+    [
+      "with the insurer's share first and two kinds of uninsured cost",
+      `약제비총액 | 19,550\n공단부담금 | 12,250\n본인부담금 | 5,200\n전액본인부담 | 600\n비급여 | 1,500
+      받을금액 | 7,300`,
+    ],
+    [
+      'on the long form',
+      `항목 | 본인부담금 | 공단부담금 | 비급여 | 금액산정내용
+      약품비 | 3,000 | 7,100 | 2,100 | 약제비 총액 | 19,550
+      조제료 | 2,200 | 5,150 | | 환자부담 총액 | 7,300
+      복약지도료 | | | | 이미 납부한 금액 | 7,300
+      합계 | 5,200 | 12,250 | 2,100 | 납부할 금액 | 0`,
+    ],
+  ])('is sure where the sums stand %s', (_, table) => {
+    expect(amountOf(`약제비 계산서·영수증\n${table}`)).toMatchObject({ value: 7_300, doubt: null });
+  });
+
   it('is flagged where it is not what the shares come to', () => {
     expect(amountOf(bag('17,450', '5,200', '12,250', '0', '6,200')).doubt).toBe('sumsDisagree');
   });
@@ -98,11 +121,15 @@ it('only offers the amount of a paper that repeats a receipt', () => {
   expect([value, doubt, candidates[0].value]).toEqual([null, null, 39_500]);
 });
 
+it("offers none of a prescription's codes as an amount", () => {
+  expect(amountOf('처방전\n요양기관기호 | 11223344').candidates).toEqual([]);
+});
+
 describe('parts', () => {
   const odd = { extra: '20,040', sums: '19,500 | 45,500 | 20,040', cost: '85,040', total: '39,540' };
 
   it.each([
-    ['a certificate fee', { item: '진단서 및 증명료' }, [excluded(20_000, '진단서')]],
+    ['a certificate fee', { item: '진단서 및 증명료' }, [excluded(20_000, '제증명')]],
     ['a misread excluded item', { item: '예방접중료' }, [excluded(20_000, '예방접종')]],
     ['herbal medicine', { item: '한약(첩약)' }, [{ category: 'herbal', amount: 20_000 }]],
     [
@@ -121,6 +148,13 @@ describe('parts', () => {
       { deduction: '교직원 우대 | 3,000', paid: '36,500' },
       [notPaid(3_000, '')],
     ],
+    [
+      'a discount with a misread digit',
+      { deduction: '할인액 | 8,000', paid: '36,500' },
+      [notPaid(3_000, '할인액')],
+    ],
+    ['an item under another of its names', { item: '독감 백신' }, [excluded(20_000, '예방접종')]],
+    ['rounding of what was already paid', { ...odd, alreadyPaid: '39,500', paid: '0' }, [notPaid(40, '')]],
     ['rounding', odd, [notPaid(40, '')]],
     [
       'a discount and rounding',
@@ -144,6 +178,24 @@ describe('parts', () => {
     ['the small print', { foot: '제증명료는 1통에 3,000원을 받습니다.' }],
   ])('proposes none for %s', (_, changes) => {
     expect(read(hospitalReceipt(changes)).parts).toEqual([]);
+  });
+
+  it.each([
+    ['less was paid and no reason was read', { deduction: '', paid: '36,500' }],
+    ["an item's amount was not read", { item: '제증명료', extra: '' }],
+    ["an item's amount does not fit the sums", { item: '제증명료', extra: '28,000' }],
+  ])('flags the amount instead where %s', (_, changes) => {
+    expect(amountOf(hospitalReceipt(changes))).toMatchObject({ value: 39_500, doubt: 'sumsDisagree' });
+  });
+
+  it('knows a room by its place where its heading is unread', () => {
+    const page = hospitalReceipt({ item: '뷁' }).replace('1인실', '식대');
+    expect(read(page).parts).toEqual([{ category: 'upgradedRoom', amount: 20_000, roomDays: 1 }]);
+  });
+
+  it("finds an item on a clinic's short receipt", () => {
+    const page = '진료비 영수증\n본인부담금 | 4,200\n진단서 | 20,000\n수납금액 | 24,200';
+    expect(read(page).parts).toEqual([excluded(20_000, '진단서')]);
   });
 
   it("takes the user's own words, and only the patient's share of their rows", () => {

@@ -3,13 +3,13 @@ import type { Part } from '../../model/document';
 import type { Form } from '../fields/form';
 import type { Verdict } from '../fields/verdict';
 import type { LabelName } from '../labels';
-import type { Sheet } from '../sheet';
+import type { Amount, Sheet } from '../sheet';
 import { readDeductions } from './deductions';
 import { largestFirst, weighEvidence } from './evidence';
 import { priceList } from './grid';
 import { hospitalEvidence, readHospitalBill } from './hospital-bill';
 import { findHeadings } from './item-headings';
-import { readItems } from './items';
+import { hasLostItem, readItems } from './items';
 import { amountsFor } from './pairing';
 import { shortBillEvidence } from './short-bill';
 
@@ -28,12 +28,10 @@ export function readMoney(
   roomDays: number,
 ): Money {
   if (form !== 'hospitalReceipt' && form !== 'pharmacyReceipt') {
-    // Other papers repeat a receipt's money, so their figures are only offered.
-    const others = [
-      ...amountsFor(sheet, 'patientTotal', 'received', 'certificateWord', 'sum'),
-      ...largestFirst(sheet),
-    ];
-    return { patientPaid: { doubt: form === 'unknown' ? 'notFound' : null, others }, parts: [] };
+    return {
+      patientPaid: { doubt: form === 'unknown' ? 'notFound' : null, others: figuresToOffer(sheet, form) },
+      parts: [],
+    };
   }
   const bill = hasGrid(sheet, form) ? readHospitalBill(sheet) : undefined;
   const patientPaid = weighEvidence(sheet, bill ? hospitalEvidence(sheet, bill) : shortBillEvidence(sheet));
@@ -48,9 +46,17 @@ export function readMoney(
   const sure = items.filter((item) => item.isSure).map((item) => item.part);
   const proposed = sumBy([...sure, ...notPaid], (part) => part.amount) <= total.value ? sure : [];
   // An item or a discount that is seen but left out would be claimed in full, so the user has to look.
-  const doubt =
-    patientPaid.doubt ?? (isExplained && proposed.length === items.length ? null : 'sumsDisagree');
+  const isWhole =
+    isExplained && proposed.length === items.length && !(headings.length > 0 && hasLostItem(grid));
+  const doubt = patientPaid.doubt ?? (isWhole ? null : 'sumsDisagree');
   return { patientPaid: { ...patientPaid, doubt }, alreadyPaid, parts: [...proposed, ...notPaid] };
+}
+
+/** Other papers repeat a receipt's money, so their figures are only offered. A prescription's are all codes. */
+function figuresToOffer(sheet: Sheet, form: Form): Amount[] {
+  if (form === 'prescription') return [];
+  const labelled = amountsFor(sheet, 'patientTotal', 'received', 'certificateWord', 'sum');
+  return [...labelled, ...largestFirst(sheet).filter((amount) => amount.isGrouped)];
 }
 
 /** Most hospitals use the long form with a grid, and most pharmacies the short one, but either may use the other. */

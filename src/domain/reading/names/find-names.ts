@@ -6,6 +6,7 @@ import type { Cell } from '../text/cells';
 import { syllablesOf } from '../text/hangul';
 import { isInSentence } from '../text/prose';
 import { endsLikeName, holdsEnding, isCommonNoun, isPharmacyName, mendEnding } from './endings';
+import { withUnreadableSyllables } from './spelling';
 import { withoutLabel, withoutLetterSpacing, withoutOwner, withoutSpecks } from './tidy';
 
 /** Text that may be the name of the institution that issued the paper. */
@@ -54,7 +55,7 @@ export function findNames(sheet: Sheet): Name[] {
       ? withoutSpecks(withOtherLine(sheet, cell))
       : withoutLabel(withoutSpecks(cell.value));
     const { name, cost } = mendEnding(text);
-    const value = withoutOwner(withoutLetterSpacing(name));
+    const value = withUnreadableSyllables(withoutOwner(withoutLetterSpacing(name)));
     return {
       ...cell,
       value,

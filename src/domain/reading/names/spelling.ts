@@ -5,6 +5,19 @@ const KNOWN_WORDS = [...KINDS, ...SPECIALTIES, ...COMMON_WORDS];
 /** A rare syllable, or a digit or a small letter by itself. */
 const ODDITY = new RegExp(`(?![${USUAL_SYLLABLES}])[가-힣]|(?<!\\w)[\\da-z](?!\\w)`);
 
+/** Common words with a syllable that the browser's recognizer does not know, by what it reads instead. */
+const UNREADABLE = [
+  [/(?<=메디|위드)[밤팔팡]|팝(?=.*약국)/, '팜'], // pharm
+  [/^으(?!뜸) ?[틈듬뜨뜬뜰뜽똥]?/, '으뜸'], // the best
+  [/기[쁜쁠뽐뿜]/, '기쁨'], // joy
+  [/[셋섯삿]별/, '샛별'], // morning star
+  [/[살샤]롬/, '샬롬'], // shalom
+] as const;
+
+export function withUnreadableSyllables(name: string): string {
+  return UNREADABLE.reduce((guess, [asRead, word]) => guess.replace(asRead, word), name);
+}
+
 /**
  * The name with a space for each syllable that is borne out: by a common word, or by the text around it,
  * since clinics are named after their street or their owner.

@@ -22,7 +22,7 @@ export const COMMON_WORDS = words(
   // Good wishes: happiness, hope, love, health, "sturdy", "bright", "the best", "our"
   '행복 희망 사랑 건강 튼튼 밝은 맑은 좋은 바른 고운 푸른 편한 편안 든든 시원 상쾌 아름다운 새로운 열린 으뜸 제일',
   '우리 하나 미소 소망 믿음 은혜 평화 정성 친절 다정 나눔 기쁨 웃는 미래 현대 명문 명성 백세 장수 보람 마음 온누리',
-  '하늘 햇살 새봄 한빛 한솔 나무 드림 한마음 한사랑 참사랑 속편한 세상 소중한 상쾌한 코끼리',
+  '하늘 햇살 새봄 한빛 한솔 나무 드림 한마음 한사랑 참사랑 속편한 샛별 샬롬 세상 소중한 상쾌한 코끼리',
   // Who and what is treated: women, children, family, the spine, joints, pain
   '여성 아동 아이 어린이 가족 척추 관절 통증 재활 의학 의료 검진 관리 증진 연합 부부 제중 한국 대한 국제 시민 종합',
   // Loan words: medical, plus, plaza, central, smile, best, prime

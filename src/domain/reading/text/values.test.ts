@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { addDays } from '../../dates';
 import { amountIn } from './amounts';
 import { dateIn } from './dates';
 
@@ -40,4 +42,31 @@ it.each([
 
 it.each(['2025-02-30', '123-45-67891', '02-000-1234', '12,300', ''])('finds no date in "%s"', (text) => {
   expect(dateIn(text)).toBeNull();
+});
+
+const SEEDED = { seed: 1, numRuns: 300 };
+
+it('reads any amount back, however it is grouped and whatever stands around it', () => {
+  const property = fc.property(
+    fc.integer({ min: 100, max: 99_999_999 }),
+    fc.constantFrom(',', '.', ', ', ''),
+    fc.constantFrom('', '₩', '***', '합계 : ', '⑧'),
+    fc.constantFrom('', '원', ' 원', ' |'),
+    (won, separator, before, after) =>
+      amountIn(before + won.toLocaleString('en').replaceAll(',', separator) + after) === won,
+  );
+  fc.assert(property, SEEDED);
+});
+
+it('reads any day back in every spelling, and no amount in it', () => {
+  const property = fc.property(
+    fc.nat(11_000).map((days) => addDays('2001-01-01', days)),
+    fc.constantFrom('20$1-$2-$3', '20$1.$2.$3.', '20$1년 $2월 $3일', '20$1/$2/$3 14:05', '$1.$2.$3'),
+    fc.constantFrom('', '진료기간 ', '수납일:'),
+    (day, spelling, label) => {
+      const text = label + day.replace(/20(..)-(..)-(..)/, spelling);
+      return dateIn(text) === day && amountIn(text) === null;
+    },
+  );
+  fc.assert(property, SEEDED);
 });
