@@ -12,7 +12,11 @@ type InputProps = Pick<
   'autoFocus' | 'inputMode' | 'multiline' | 'onSubmitEditing' | 'placeholder' | 'readOnly' | 'secureTextEntry'
 >;
 
-type TextFieldProps<Form extends FieldValues> = FieldProps<Form, string> & InputProps;
+type TextFieldProps<Form extends FieldValues> = FieldProps<Form, string> &
+  InputProps & {
+    /** For the one figure that a screen is about. */
+    large?: boolean;
+  };
 
 interface Tidying {
   whileTyping?(previous: string, typed: string): string;
@@ -20,7 +24,8 @@ interface Tidying {
 }
 
 export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> & Tidying): ReactNode {
-  const { control, name, label, hint, warning, below, onFocus, whileTyping, onLeaving, ...input } = props;
+  const { control, name, label, hint, warning, below, large, onFocus, whileTyping, onLeaving, ...input } =
+    props;
   const {
     field: { ref, onChange, onBlur, value },
     fieldState,
@@ -55,8 +60,9 @@ export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> 
         autoCapitalize="none"
         placeholderTextColor={colors.inkSoft}
         style={[
-          typography.body,
+          large && value ? typography.title : typography.body,
           box,
+          large && styles.large,
           styles.input,
           input.multiline && styles.multiline,
           { color: colors.ink },
@@ -85,5 +91,6 @@ export function AmountField<Form extends FieldValues>(props: TextFieldProps<Form
 const styles = StyleSheet.create({
   // The border shows the focus.
   input: { outlineWidth: 0, outlineStyle: 'solid' },
+  large: { minHeight: 58 },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 });
