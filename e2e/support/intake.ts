@@ -23,3 +23,21 @@ export async function importAndSave(page, files, review = async (_index) => {}) 
   }
   await expect(button(page, 'Import')).toBeVisible();
 }
+
+export const dateField = (page, label) => page.getByRole('button', { name: `${label},` });
+
+/** The size of each page in the app's storage, masked copies included and thumbnails not. */
+export function storedImages(page) {
+  return page.evaluate(async () => {
+    const folder = await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle('images', { create: true });
+    const sizes = [];
+    for await (const handle of folder.values()) {
+      if (handle.kind !== 'file' || handle.name.includes('small')) continue;
+      const { width, height } = await createImageBitmap(await handle.getFile());
+      sizes.push({ width, height });
+    }
+    return sizes;
+  });
+}
