@@ -75,7 +75,7 @@ export const reviewText = defineMessages({
       firstPage: 'Open the first page',
     },
     parts: {
-      title: 'Split off this amount',
+      title: 'Counted separately',
       add: 'Split off a part',
       edit: 'Part of the amount',
       explanation: 'For a share of the receipt that your plan treats differently from the rest.',

@@ -36,17 +36,20 @@ export async function forEachPdfPage(
     throw new Failure<PdfFailure>('pdfDamaged');
 
   const opened = pdf.open(file);
-  signal.addEventListener('abort', opened.close);
+  // A file that never finishes drawing must not hold up a cancel.
+  const cancelled = new Promise<never>((_, reject) => {
+    const cancel = (): void => reject(new Failure('cancelled'));
+    if (signal.aborted) cancel();
+    signal.addEventListener('abort', cancel);
+  });
   try {
-    const count = await opened.countPages();
+    const count = await Promise.race([cancelled, opened.countPages()]);
     if (count === 0) throw new Failure<PdfFailure>('pdfDamaged');
     if (count > MAX_PDF_PAGES) throw new Failure('pdfTooLong');
     for (let number = 1; number <= count; number++) {
-      if (signal.aborted) throw new Failure('cancelled');
-      await take(await opened.drawPage(number, DRAWN), number / count);
+      await take(await Promise.race([cancelled, opened.drawPage(number, DRAWN)]), number / count);
     }
   } finally {
-    signal.removeEventListener('abort', opened.close);
     opened.close();
   }
 }

@@ -49,5 +49,5 @@ export const CaptureScreen = observer(function CaptureScreen(): ReactNode {
   if (!draft || !page) return null;
   if (!draft.isCropped) return <CropStep key={draft.id} draft={draft} page={page} />;
   if (queue.reader.isAwaited(page)) return <ReadingStep key={draft.id} draft={draft} page={page} />;
-  return <ReviewStep key={draft.id} draft={draft} page={page} />;
+  return <ReviewStep key={`${draft.id} ${page.reading !== null}`} draft={draft} page={page} />;
 });

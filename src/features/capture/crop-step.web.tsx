@@ -1,7 +1,8 @@
 import 'react-image-crop/dist/ReactCrop.css';
+import './crop-frame.css';
 
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type CSSProperties, type ReactNode } from 'react';
 import { ReactCrop, type PercentCrop } from 'react-image-crop';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { useText } from '@/i18n/language';
 import { prepareImage } from '@/jobs/scan';
 import type { Jpeg } from '@/platform/images/types';
 import { Button } from '@/ui/button';
+import { onPaper } from '@/ui/theme';
 
 import { PageFrame } from '../page/page-frame';
 import { StoredImage } from '../page/stored-image';
@@ -49,6 +51,8 @@ export function CropStep({ draft, page }: StepProps): ReactNode {
         {({ fitted }) => (
           <View style={styles.centred}>
             <ReactCrop
+              className="crop-frame"
+              style={{ '--accent': onPaper.accent } as CSSProperties}
               crop={crop}
               ariaLabels={text.handles}
               onChange={(_, percent) => setCrop(percent)}

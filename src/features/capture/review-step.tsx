@@ -100,10 +100,7 @@ export const ReviewStep = observer(function ReviewStep({ draft, page }: StepProp
       pinned={<FormPane page={page} form={form} fills={firstPage ? [] : PRINTED_FIELDS} />}
       footer={<ReviewFooter form={form} canSave={isSettled} onSave={save} />}
     >
-      <PageStatus
-        page={page}
-        type={(firstPage ? laterPageFields(firstPage, page.reading) : form.paper).type}
-      />
+      <PageStatus page={page} paper={firstPage ? laterPageFields(firstPage, page.reading) : form.paper} />
       {duplicate && (
         <DuplicateNotice paper={form.paper} duplicate={duplicate} onDiscard={() => queue.discard([id])} />
       )}

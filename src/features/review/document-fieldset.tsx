@@ -72,6 +72,7 @@ export const DocumentFieldset = observer(function DocumentFieldset({
       ) : (
         <AmountField
           {...printed('patientPaid')}
+          large
           placeholder={placeholder}
           hint={paper.type === 'receipt' ? undefined : text.noAmountNeeded}
         />

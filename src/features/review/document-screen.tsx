@@ -99,7 +99,7 @@ const DocumentEditor = observer(function DocumentEditor({
       }
       footer={<ReviewFooter form={form} onSave={() => form.submit(save)} />}
     >
-      <PageStatus page={page} type={form.paper.type} />
+      <PageStatus page={page} paper={form.paper} />
       {isImageMissing && (
         <Notice tone="danger" title={text.imageMissing(nameOf(document))} message={fileMissing.message} />
       )}

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { maskStateOf } from '@/domain/masking/mask-state';
-import type { DocumentType } from '@/domain/model/document';
 import type { Page } from '@/domain/model/page';
+import type { PaperSoFar } from '@/domain/review/typed-fields';
 import { useText } from '@/i18n/language';
 import { reviewText } from '@/i18n/review';
 import { terms } from '@/i18n/terms';
@@ -11,20 +11,29 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 
 import { coverAll } from '../mask/cover-all';
-import { MaskBadge } from '../page/mask-badge';
+import { MaskStateBadge } from '../page/mask-badge';
 import { useApp } from '../shell/use-app';
 
-/** What kind of paper this is and how its ID numbers stand, with the one tap that covers them. */
-export function PageStatus({ page, type }: { page: Page; type: DocumentType }): ReactNode {
-  const { pages } = useApp();
+interface PageStatusProps {
+  page: Page;
+  paper: Pick<PaperSoFar, 'type' | 'personId'>;
+}
+
+/** What kind of paper this is, whose it is and how its ID numbers stand, with the one tap that covers them. */
+export function PageStatus({ page, paper: { type, personId } }: PageStatusProps): ReactNode {
+  const { pages, ledger } = useApp();
+  const { people } = ledger.current;
+  const patient = people.size > 1 && people.get(personId ?? '');
+  const state = useMemo(() => maskStateOf(page, type), [page, type]);
   const text = useText(reviewText);
   return (
     <Row wrap spread>
       <Row wrap style={{ flexShrink: 1 }}>
         <Badge label={useText(terms).documentType[type]} />
-        <MaskBadge id={page.id} type={type} />
+        {patient && <Badge label={patient.label} />}
+        <MaskStateBadge state={state} />
       </Row>
-      {maskStateOf(page, type) === 'exposed' && (
+      {state === 'exposed' && (
         <Button small kind="tinted" label={text.coverAll} onPress={() => coverAll(pages, [page.id])} />
       )}
     </Row>

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports, @typescript-eslint/no-unsafe-return -- Metro bundles the assets that are required by name. */
 import { Asset } from 'expo-asset';
 
 /**

@@ -58,7 +58,6 @@ export const pdf: Pdf = {
         return { ...size, bytes: new Uint8Array(toByteArray(jpeg)) };
       },
       close() {
-        stop(new Failure('cancelled'));
         runInAction(() => views.delete(key));
       },
     };

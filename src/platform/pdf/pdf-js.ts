@@ -2,6 +2,7 @@
 import { getDocument, GlobalWorkerOptions, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { Failure } from '@/domain/failure';
+import { MAX_PIXELS } from '@/domain/image-file';
 
 import type { OpenPdf, PdfFailure } from './types';
 
@@ -28,6 +29,7 @@ export function openWithPdfJs(data: Uint8Array, { readData, beforeDrawing }: Sur
     // Its warnings can quote the document.
     verbosity: VerbosityLevel.ERRORS,
     isEvalSupported: false,
+    maxImageSize: MAX_PIXELS,
     BinaryDataFactory: class {
       fetch = ({ filename }: { filename: string }): Promise<Uint8Array> => readData(filename);
     },

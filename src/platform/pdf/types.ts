@@ -10,7 +10,7 @@ export interface OpenPdf {
   countPages(): Promise<number>;
   /** A page, numbered from 1, on white and as large as the encoding allows. */
   drawPage(number: number, encoding: Encoding): Promise<Jpeg>;
-  /** Frees its memory, and fails whatever is still awaited. */
+  /** Frees its memory. What is still awaited may never settle. */
   close(): void;
 }
 
