@@ -18,7 +18,7 @@ export const fieldProblems = defineMessages<FieldProblems>({
     notAnAmount: '12,300처럼 부호나 소수점 없이 원 단위로 입력해 주세요.',
     amountTooLarge: `${formats.ko.won(MAX_WON)} 이하로 입력해 주세요.`,
     outOfRange: (min, max, unit) =>
-      `${min}~${max}${{ months: '개월', days: '일', percent: '%' }[unit]} 사이의 숫자로 입력해 주세요.`,
+      `${min}~${max}${{ months: '개월', days: '일', percent: '%', megabytes: 'MB' }[unit]} 사이의 숫자로 입력해 주세요.`,
     tooLong: (max) => `${max}자까지 입력할 수 있어요.`,
     futureDate: '아직 오지 않은 날짜예요.',
   },

@@ -13,7 +13,9 @@ export function claimantForm(problems: FieldProblems): Form<Claimant> {
 }
 
 export function sizeLimitForm(problems: FieldProblems): Form<{ pdfLimitMegabytes: number }> {
-  return type({ pdfLimitMegabytes: countField(problems, 1, LARGEST_LIMIT_MEGABYTES) });
+  return type({
+    pdfLimitMegabytes: countField(problems, { unit: 'megabytes', min: 1, max: LARGEST_LIMIT_MEGABYTES }),
+  });
 }
 
 /** An amount of 0 says that the claim was refused, so an empty field must not pass for it. */

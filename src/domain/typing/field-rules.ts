@@ -11,6 +11,7 @@ const COUNTS = {
   months: /^(\d+)\s*(개월|달|months?)?$/i,
   days: /^(\d+)\s*(일|days?)?$/i,
   percent: /^(\d+)\s*%?$/,
+  megabytes: /^(\d+)\s*(mb?|메가)?$/i,
 };
 type Unit = keyof typeof COUNTS;
 
