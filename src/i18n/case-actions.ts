@@ -32,6 +32,11 @@ export const caseActionsText = defineMessages({
       message: `${lack}. Once it is submitted, its amounts are fixed until you reopen it.`,
       action: 'Mark anyway',
     }),
+    reopen: {
+      title: 'Reopen this case?',
+      message: 'It leaves its submission, and is worked out again under the present rules.',
+      action: 'Reopen the case',
+    },
     done: {
       merge: 'Cases merged.',
       move: 'Document moved.',
@@ -76,6 +81,11 @@ export const caseActionsText = defineMessages({
       message: `‘${lack}’ 상태예요. 제출 완료로 표시하면 제출을 취소할 때까지 금액이 고정돼요.`,
       action: '그래도 표시하기',
     }),
+    reopen: {
+      title: '제출 전으로 되돌릴까요?',
+      message: '제출 내역에서 빠지고, 지금의 지원 기준으로 다시 계산해요.',
+      action: '제출 전으로 되돌리기',
+    },
     done: {
       merge: '두 건을 합쳤어요.',
       move: '서류를 옮겼어요.',

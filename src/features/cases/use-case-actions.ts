@@ -82,6 +82,6 @@ export function useCaseActions(): CaseActions {
       }),
     submit: (summary) =>
       perform('submit', markSubmitted([summary.id]), summary.lacks && text.submitDraft(lacks[summary.lacks])),
-    reopen: ({ id }) => perform('reopen', reopenCase(id)),
+    reopen: ({ id }) => perform('reopen', reopenCase(id), text.reopen),
   };
 }

@@ -66,7 +66,7 @@ function ExcludedAmount({ summary, exclusion }: { summary: CaseSummary; exclusio
   return (
     <Stack style={[styles.excluded, { borderColor: useColors().line }]}>
       <AmountLine variant="caption" color="ink" label={item ? `${why} (${item})` : why} won={-amount} />
-      <Text variant="caption" color="inkSoft">
+      <Text variant="caption" color="inkSoft" numberOfLines={2}>
         {[useNames().visit(summary), document?.institutionName].filter(Boolean).join(' · ')}
       </Text>
     </Stack>

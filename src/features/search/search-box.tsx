@@ -36,14 +36,21 @@ export function SearchBox({ value, onChange }: { value: string; onChange(typed: 
         style={[typography.body, styles.input, { color: colors.ink }]}
       />
       {value !== '' && (
-        <IconButton label={text.clear} icon={CircleX} color="inkSoft" onPress={() => onChange('')} />
+        <IconButton
+          label={text.clear}
+          icon={CircleX}
+          style={styles.clear}
+          color="inkSoft"
+          onPress={() => onChange('')}
+        />
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { paddingVertical: 0, paddingLeft: space.md, paddingRight: space.xs },
+  box: { paddingVertical: 0, paddingHorizontal: space.md },
+  clear: { marginRight: -space.sm },
   // The box's border shows the focus.
   input: { flex: 1, alignSelf: 'stretch', minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
 });

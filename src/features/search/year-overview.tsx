@@ -10,13 +10,13 @@ import { searchText } from '@/i18n/search';
 import { AmountLine } from '@/ui/amount-line';
 import { Card, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 
 import { CsvButton } from '../export/csv-button';
 import { useApp } from '../shell/use-app';
 
 const TALLEST_BAR = 40;
-const SHORTEST_BAR = 3;
+const SHORTEST_BAR = 4;
 /** Every third month is named, which leaves room for large text. */
 const NAMED_EVERY = 3;
 
@@ -69,8 +69,11 @@ function MonthlyBars({ spending, most }: { spending: Spending; most: number }): 
         <Row gap="none" style={styles.bars}>
           {months.map(({ month, paid }) => {
             const height = SHORTEST_BAR + (paid / most) * (TALLEST_BAR - SHORTEST_BAR);
-            const backgroundColor = paid > 0 ? colors.accent : colors.fill;
-            return <View key={month} style={[styles.bar, { height, backgroundColor }]} />;
+            const look =
+              paid > 0
+                ? { height, backgroundColor: colors.accent }
+                : { height: 1, backgroundColor: colors.line };
+            return <View key={month} style={[styles.bar, look]} />;
           })}
         </Row>
         <Row gap="none">
@@ -88,7 +91,7 @@ function MonthlyBars({ spending, most }: { spending: Spending; most: number }): 
 }
 
 const styles = StyleSheet.create({
-  bars: { alignItems: 'flex-end', paddingTop: 8, paddingBottom: 2 },
+  bars: { alignItems: 'flex-end', paddingTop: space.sm, paddingBottom: 2 },
   bar: { flex: 1, marginHorizontal: 2, borderRadius: SHORTEST_BAR },
   month: { flex: 1, paddingLeft: 2 },
 });
