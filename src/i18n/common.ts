@@ -12,6 +12,7 @@ export const common = defineMessages({
     save: 'Save',
     tryAgain: 'Try again',
     undo: 'Undo',
+    units: { won: 'won', months: 'months', days: 'days' },
     discardEdits: {
       title: 'Leave without saving?',
       message: 'Your changes will be lost.',
@@ -29,6 +30,7 @@ export const common = defineMessages({
     save: '저장',
     tryAgain: '다시 시도',
     undo: '되돌리기',
+    units: { won: '원', months: '개월', days: '일' },
     discardEdits: {
       title: '저장하지 않고 나갈까요?',
       message: '바꾼 내용이 사라져요.',

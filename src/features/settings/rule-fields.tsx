@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 
 import type { TypedRules } from '@/domain/typing/rules-form';
+import { common } from '@/i18n/common';
 import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
 import { rulesText } from '@/i18n/rules';
@@ -17,6 +18,7 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 export function RuleFields({ control }: { control: Control<TypedRules, unknown, unknown> }): ReactNode {
   const text = useText(rulesText);
   const names = useText(terms).rule;
+  const { units } = useText(common);
   const format = useText(formats);
   const requireItemized = useWatch({ control, name: 'requireItemized' });
   const { errors } = useFormState({ control, name: 'itemizedAbove' });
@@ -27,7 +29,7 @@ export function RuleFields({ control }: { control: Control<TypedRules, unknown, 
       <Card gap="lg">
         <AmountField {...rule('deductiblePerCase')} placeholder="0" />
         <AmountField {...rule('annualLimit')} />
-        <TextField {...rule('claimWindowMonths')} inputMode="numeric" />
+        <TextField {...rule('claimWindowMonths')} unit={units.months} inputMode="numeric" />
       </Card>
       <Card gap="lg">
         <Heading>{text.otherLimits}</Heading>
@@ -56,6 +58,7 @@ export function RuleFields({ control }: { control: Control<TypedRules, unknown, 
           name="reminderLeadDays"
           label={text.reminderLeadDays}
           hint={text.reminderLeadDaysHint}
+          unit={units.days}
           inputMode="numeric"
         />
         <ChoiceField

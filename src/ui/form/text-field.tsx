@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { groupDigits, parseWon, regroupWhileTyping } from '@/domain/typing/won';
+import { common } from '@/i18n/common';
+import { useText } from '@/i18n/language';
 
-import { typography, useColors } from '../theme';
+import { Text } from '../text';
+import { space, typography, useColors } from '../theme';
 import { Field, useFieldBox, type FieldProps } from './field';
 
 type InputProps = Pick<
@@ -14,6 +17,8 @@ type InputProps = Pick<
 
 type TextFieldProps<Form extends FieldValues> = FieldProps<Form, string> &
   InputProps & {
+    /** Shown at the end of the box. */
+    unit?: string;
     /** For the one figure that a screen is about. */
     large?: boolean;
   };
@@ -24,8 +29,20 @@ interface Tidying {
 }
 
 export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> & Tidying): ReactNode {
-  const { control, name, label, hint, warning, below, large, onFocus, whileTyping, onLeaving, ...input } =
-    props;
+  const {
+    control,
+    name,
+    label,
+    hint,
+    warning,
+    below,
+    onFocus,
+    whileTyping,
+    onLeaving,
+    unit,
+    large,
+    ...input
+  } = props;
   const {
     field: { ref, onChange, onBlur, value },
     fieldState,
@@ -37,38 +54,45 @@ export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> 
 
   return (
     <Field label={label} hint={hint} warning={warning} error={error} below={below}>
-      <TextInput
-        ref={ref}
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        accessibilityHint={error ?? warning ?? hint}
-        value={value}
-        onChangeText={(typed) => onChange(whileTyping?.(value, typed) ?? typed)}
-        onFocus={() => {
-          setFocused(true);
-          onFocus?.();
-        }}
-        onBlur={() => {
-          setFocused(false);
-          if (onLeaving) onChange(onLeaving(value));
-          onBlur();
-        }}
-        // Keyboards and spelling services would otherwise learn, and may upload, what is typed.
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        autoCapitalize="none"
-        placeholderTextColor={colors.inkSoft}
-        style={[
-          large && value ? typography.title : typography.body,
-          box,
-          large && styles.large,
-          styles.input,
-          input.multiline && styles.multiline,
-          { color: colors.ink },
-        ]}
-        {...input}
-      />
+      <View style={styles.frame}>
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? warning ?? hint}
+          value={value}
+          onChangeText={(typed) => onChange(whileTyping?.(value, typed) ?? typed)}
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setFocused(false);
+            if (onLeaving) onChange(onLeaving(value));
+            onBlur();
+          }}
+          // Keyboards and spelling services would otherwise learn, and may upload, what is typed.
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          autoCapitalize="none"
+          placeholderTextColor={colors.inkSoft}
+          style={[
+            large && value ? typography.title : typography.body,
+            box,
+            large && styles.large,
+            styles.input,
+            input.multiline && styles.multiline,
+            { color: colors.ink },
+          ]}
+          {...input}
+        />
+        {unit && (
+          <Text color="inkSoft" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+      </View>
     </Field>
   );
 }
@@ -85,12 +109,23 @@ function tidyAmount(typed: string): string {
 
 /** Shows an amount's commas. What it cannot understand stays as typed, for the form's rule to report. */
 export function AmountField<Form extends FieldValues>(props: TextFieldProps<Form>): ReactNode {
-  return <TextField inputMode="numeric" whileTyping={regroupWhileTyping} onLeaving={tidyAmount} {...props} />;
+  const { won } = useText(common).units;
+  return (
+    <TextField
+      unit={won}
+      inputMode="numeric"
+      whileTyping={regroupWhileTyping}
+      onLeaving={tidyAmount}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   // The border shows the focus.
   input: { outlineWidth: 0, outlineStyle: 'solid' },
   large: { minHeight: 58 },
+  frame: { justifyContent: 'center' },
+  unit: { position: 'absolute', right: space.lg, pointerEvents: 'none' },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 });
