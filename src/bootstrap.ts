@@ -11,6 +11,7 @@ import { ClockStore } from '@/stores/clock-store';
 import { firstLedger } from '@/stores/first-ledger';
 import { LedgerStore } from '@/stores/ledger-store';
 import { LockStore } from '@/stores/lock-store';
+import { sweepOutgoingOnDelete } from '@/stores/outgoing-files';
 import { PagesStore } from '@/stores/pages-store';
 import { QueueStore } from '@/stores/queue-store';
 import { RemindersStore } from '@/stores/reminders-store';
@@ -64,7 +65,13 @@ async function startStores(platform: Platform, database: Database, stored: Ledge
   const queue = new QueueStore(database, platform, { ledger, pages, claims, clock });
   const lock = new LockStore(platform.lock, ledger);
 
-  const running = [await queue.start(), clock.start(), reminders.start(), lock.start()];
+  const running = [
+    await queue.start(),
+    clock.start(),
+    reminders.start(),
+    lock.start(),
+    sweepOutgoingOnDelete(ledger, files),
+  ];
   // The first screen does not wait for the sweeps, and what they fail to remove waits for the next start.
   const swept = Promise.allSettled([pages.sweep(), files.sweepTemporary()]);
 

@@ -12,7 +12,18 @@ import { platform } from '@/platform';
 import { disk } from '../native/disk.fake';
 import { launch, quit, saveReceipt } from '../support/app';
 import { ODD_NAMES, storeHousehold } from '../support/household';
-import { backUp, check, fileHashes, fileOf, filesHolding, ignoreProgress, IMAGES, PASSPHRASE, saveDisk, storedRows } from '../support/stored';
+import {
+  backUp,
+  check,
+  fileHashes,
+  fileOf,
+  filesHolding,
+  ignoreProgress,
+  IMAGES,
+  PASSPHRASE,
+  saveDisk,
+  storedRows,
+} from '../support/stored';
 
 const { cryptography } = platform;
 
@@ -34,7 +45,12 @@ function entriesByTheDocs(bytes) {
   const file = Buffer.from(bytes);
   const sha256 = (data) => createHash('sha256').update(data).digest();
   const header = file.subarray(0, 89);
-  const secret = scryptSync(PASSPHRASE, header.subarray(9, 25), 32, { N: 32_768, r: 8, p: 1, maxmem: 2 ** 26 });
+  const secret = scryptSync(PASSPHRASE, header.subarray(9, 25), 32, {
+    N: 32_768,
+    r: 8,
+    p: 1,
+    maxmem: 2 ** 26,
+  });
   expect(header.toString('latin1', 0, 9)).toBe('MEDCLAIM\x01');
   expect(header.subarray(25)).toEqual(Buffer.concat([sha256(secret), sha256(header.subarray(0, 57))]));
 
@@ -56,13 +72,20 @@ async function forged(change) {
   const entries = [];
   await checked.entries.readAll(({ name, content }) => entries.push([name, Buffer.from(content)]));
   const pieces = [];
-  await writeEntries(cryptography, key, async (piece) => pieces.push(piece), async (add) => {
-    for (const [name, content] of entries.flatMap(change)) await add(name, new Uint8Array(Buffer.from(content)));
-  });
+  await writeEntries(
+    cryptography,
+    key,
+    async (piece) => pieces.push(piece),
+    async (add) => {
+      for (const [name, content] of entries.flatMap(change))
+        await add(name, new Uint8Array(Buffer.from(content)));
+    },
+  );
   return Buffer.concat(pieces);
 }
 
-const replacing = (entry, from, to) => forged(([name, content]) => [[name, name === entry ? String(content).replace(from, to) : content]]);
+const replacing = (entry, from, to) =>
+  forged(([name, content]) => [[name, name === entry ? String(content).replace(from, to) : content]]);
 
 test('a new phone gets every row and image, and the date of the backup', async () => {
   putDiskBack();
@@ -86,7 +109,10 @@ test('a new phone gets every row and image, and the date of the backup', async (
 test('the file is as documented, and shows nothing without its passphrase', () => {
   const entries = entriesByTheDocs(made.bytes);
   expect([entries[0].name, entries.at(-1).name]).toEqual(['manifest', 'end']);
-  expect(JSON.parse(entries[0].content)).toMatchObject({ databaseFormat: 1, rowCounts: { documents: 6, drafts: 1 } });
+  expect(JSON.parse(entries[0].content)).toMatchObject({
+    databaseFormat: 1,
+    rowCounts: { documents: 6, drafts: 1 },
+  });
   for (const text of ['JFIF', 'documents', ODD_NAMES[0]]) {
     expect(entries.some(({ content }) => content.includes(text))).toBe(true);
     expect(Buffer.from(made.bytes).includes(text)).toBe(false);
@@ -112,21 +138,29 @@ describe('a file is refused', () => {
     await readHeader(cryptography, fileOf(bytes));
     await new EntryReader(cryptography, key, fileOf(bytes)).readAll(() => {});
   };
-  const anywhere = () => fc.oneof(fc.integer({ min: 9, max: 100 }), fc.integer({ min: 9, max: made.bytes.length - 1 }));
+  const anywhere = () =>
+    fc.oneof(fc.integer({ min: 9, max: 100 }), fc.integer({ min: 9, max: made.bytes.length - 1 }));
   const DAMAGED = { code: 'backupDamaged' };
 
   test('with a wrong passphrase, from a newer version, or if it is no backup', async () => {
     await expect(check(made.bytes, `${PASSPHRASE}!`)).rejects.toMatchObject({ code: 'wrongPassphrase' });
-    await expect(check(Buffer.from(made.bytes).fill(2, 8, 9))).rejects.toMatchObject({ code: 'backupTooNew' });
-    await expect(check(await replacing('manifest', 'Format":1', 'Format":99'))).rejects.toMatchObject({ code: 'backupTooNew' });
-    for (const other of ['', '%PDF-1.7 and so on']) await expect(check(Buffer.from(other))).rejects.toMatchObject({ code: 'notABackup' });
+    await expect(check(Buffer.from(made.bytes).fill(2, 8, 9))).rejects.toMatchObject({
+      code: 'backupTooNew',
+    });
+    await expect(check(await replacing('manifest', 'Format":1', 'Format":99'))).rejects.toMatchObject({
+      code: 'backupTooNew',
+    });
+    for (const other of ['', '%PDF-1.7 and so on'])
+      await expect(check(Buffer.from(other))).rejects.toMatchObject({ code: 'notABackup' });
   });
 
   test('wherever it is cut, and whichever bit is changed', () =>
     fc.assert(
       fc.asyncProperty(anywhere(), fc.nat(7), async (at, bit) => {
         await expect(readAll(made.bytes.subarray(0, at))).rejects.toMatchObject(DAMAGED);
-        await expect(readAll(Buffer.from(made.bytes).fill(made.bytes[at] ^ (1 << bit), at, at + 1))).rejects.toMatchObject(DAMAGED);
+        await expect(
+          readAll(Buffer.from(made.bytes).fill(made.bytes[at] ^ (1 << bit), at, at + 1)),
+        ).rejects.toMatchObject(DAMAGED);
       }),
       { seed: 1, numRuns: 60 },
     ));
@@ -135,18 +169,28 @@ describe('a file is refused', () => {
     const raw = entriesByTheDocs(made.bytes).map((entry) => entry.raw);
     const joined = (entries) => readAll(Buffer.concat([key.header, ...entries]));
     await joined(raw);
-    for (const entries of [raw.slice(0, -1), raw.slice(1), [raw[0], raw[2], raw[1], ...raw.slice(3)], [...raw, raw[1]]]) {
+    for (const entries of [
+      raw.slice(0, -1),
+      raw.slice(1),
+      [raw[0], raw[2], raw[1], ...raw.slice(3)],
+      [...raw, raw[1]],
+    ]) {
       await expect(joined(entries)).rejects.toMatchObject(DAMAGED);
     }
   });
 
-  test.each(['../x.jpg', 'images/../SQLite/claims.jpg', 'pending/erase'])('with a file named %s', async (path) => {
-    const bytes = await forged((entry) => (entry[0] === 'manifest' ? [entry, [path, 'x']] : [entry]));
-    await expect(check(bytes)).rejects.toMatchObject({ code: 'unsafePath' });
-  });
+  test.each(['../x.jpg', 'images/../SQLite/claims.jpg', 'pending/erase'])(
+    'with a file named %s',
+    async (path) => {
+      const bytes = await forged((entry) => (entry[0] === 'manifest' ? [entry, [path, 'x']] : [entry]));
+      await expect(check(bytes)).rejects.toMatchObject({ code: 'unsafePath' });
+    },
+  );
 
   test('with a page that points outside the images', async () => {
-    await expect(check(await replacing('rows/pages', /images\/[^"]+/, 'SQLite/claims.db'))).rejects.toMatchObject({ code: 'unsafePath' });
+    await expect(
+      check(await replacing('rows/pages', /images\/[^"]+/, 'SQLite/claims.db')),
+    ).rejects.toMatchObject({ code: 'unsafePath' });
   });
 });
 
@@ -154,7 +198,8 @@ describe('a restore changes nothing', () => {
   const cancelHalfway = (fraction) => {
     if (fraction > 0.5) throw new Failure('cancelled');
   };
-  const restoreForged = async (...change) => restoreBackup(platform, await check(await replacing(...change)), ignoreProgress);
+  const restoreForged = async (...change) =>
+    restoreBackup(platform, await check(await replacing(...change)), ignoreProgress);
   const onFullDisk = () => {
     disk.fill(2_000);
     return restoreBackup(platform, checked, ignoreProgress);
@@ -164,7 +209,11 @@ describe('a restore changes nothing', () => {
     ['once cancelled', 'cancelled', () => restoreBackup(platform, checked, cancelHalfway)],
     ['on a full disk', 'storageFull', onFullDisk],
     ['if a document has no case', 'FOREIGN KEY', () => restoreForged('rows/cases', '"id":"', '"id":"x')],
-    ['if the app could not read its rows', 'JSON', () => restoreForged('rows/documents', '"parts":"[', '"parts":"')],
+    [
+      'if the app could not read its rows',
+      'JSON',
+      () => restoreForged('rows/documents', '"parts":"[', '"parts":"'),
+    ],
   ])('%s', async (_, cause, restore) => {
     const app = await launch();
     await saveReceipt(app);
@@ -177,7 +226,9 @@ describe('a restore changes nothing', () => {
   test('and a cancelled backup leaves no file', async () => {
     putDiskBack();
     const before = disk.list();
-    await expect(writeBackup(await launch(), { passphrase: PASSPHRASE, title: 'x', progress: cancelHalfway })).rejects.toThrow('cancelled');
+    await expect(
+      writeBackup(await launch(), { passphrase: PASSPHRASE, title: 'x', progress: cancelHalfway }),
+    ).rejects.toThrow('cancelled');
     expect(disk.list()).toEqual(before);
   });
 });

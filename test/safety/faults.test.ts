@@ -11,7 +11,16 @@ import { faults } from '../native/faults.fake';
 import { launch, quit, saveReceipt } from '../support/app';
 import { importPhoto, storeHousehold, STROKE } from '../support/household';
 import { whiteJpeg } from '../support/pixels';
-import { backUp, check, DATABASE, fileHashes, ignoreProgress, saveDisk, settle, storedRows } from '../support/stored';
+import {
+  backUp,
+  check,
+  DATABASE,
+  fileHashes,
+  ignoreProgress,
+  saveDisk,
+  settle,
+  storedRows,
+} from '../support/stored';
 
 let putDiskBack, documents, backup, known;
 
@@ -33,15 +42,19 @@ const whileStopped = (work) => (app) => quit(app).then(work);
 
 /** With the number of steps that each takes, which docs/storage.md gives too. */
 const ACTIONS = [
-  ['import', 0, async (app) => expect(await importPhoto(app)).toEqual([])],
-  ['crop', 0, async ({ queue }) => queue.replaceImage(queue.drafts[0].id, await whiteJpeg(40, 40), { isCropped: true })],
-  ['save', 0, ({ queue }) => queue.save(receipt({ id: queue.drafts[0].id, personId: 'child' }))],
-  ['mask', 0, ({ pages }) => pages.update(documents[0].id, { strokes: [{ ...STROKE, width: 0.5 }] })],
-  ['merge', 0, ({ ledger }) => ledger.apply(mergeCases(documents[0].caseId, documents[2].caseId))],
-  ['move', 0, ({ ledger }) => ledger.apply(moveDocument(documents[0].id, documents[2].caseId))],
-  ['delete', 0, ({ ledger }) => ledger.apply(deleteCase(documents[0].caseId))],
-  ['restore', 0, whileStopped(() => restoreBackup(platform, backup, ignoreProgress))],
-  ['delete all', 0, whileStopped(() => erase(platform))],
+  ['import', 12, async (app) => expect(await importPhoto(app)).toEqual([])],
+  [
+    'crop',
+    11,
+    async ({ queue }) => queue.replaceImage(queue.drafts[0].id, await whiteJpeg(40, 40), { isCropped: true }),
+  ],
+  ['save', 4, ({ queue }) => queue.save(receipt({ id: queue.drafts[0].id, personId: 'child' }))],
+  ['mask', 10, ({ pages }) => pages.update(documents[0].id, { strokes: [{ ...STROKE, width: 0.5 }] })],
+  ['merge', 5, ({ ledger }) => ledger.apply(mergeCases(documents[0].caseId, documents[2].caseId))],
+  ['move', 2, ({ ledger }) => ledger.apply(moveDocument(documents[0].id, documents[2].caseId))],
+  ['delete', 12, ({ ledger }) => ledger.apply(deleteCase(documents[0].caseId))],
+  ['restore', 22, whileStopped(() => restoreBackup(platform, backup, ignoreProgress))],
+  ['delete all', 20, whileStopped(() => erase(platform))],
 ];
 
 /** All that is on the phone after a restart, with each path replaced by its file's hash. */
@@ -73,9 +86,15 @@ async function run(action, arm) {
   await settle();
   const shown = app.ledger.current;
   arm();
-  const isDone = await action(app).then(() => true, () => false);
+  const isDone = await action(app).then(
+    () => true,
+    () => false,
+  );
   await settle();
-  const { struck, steps: { length: steps } } = faults;
+  const {
+    struck,
+    steps: { length: steps },
+  } = faults;
   await quit(app).catch(() => {});
   if (!isDone) expect(app.ledger.current).toBe(shown);
   return { isDone, struck, steps, stored: await restart() };
@@ -85,7 +104,7 @@ test.each(ACTIONS)('%s leaves the data whole, at each of its %i steps', async (n
   putDiskBack();
   const before = await restart();
   const unbroken = await run(action, () => faults.failAt(Infinity));
-  expect(unbroken.isDone).toBe(true); console.log('STEPS', name, unbroken.steps); steps = unbroken.steps;
+  expect(unbroken).toMatchObject({ isDone: true, steps });
   expect(unbroken.stored).not.toEqual(before);
 
   for (const breakAt of [faults.failAt, faults.killAt]) {
@@ -93,7 +112,11 @@ test.each(ACTIONS)('%s leaves the data whole, at each of its %i steps', async (n
       const { isDone, struck, stored } = await run(action, () => breakAt(step));
       // What the user was told has happened, has. Only deleting everything goes on after a restart.
       const isAfter = isDone || (name === 'delete all' && stored.documents.length === 0);
-      expect({ step, struck, stored }).toEqual({ step, struck: true, stored: isAfter ? unbroken.stored : before });
+      expect({ step, struck, stored }).toEqual({
+        step,
+        struck: true,
+        stored: isAfter ? unbroken.stored : before,
+      });
     }
   }
 });

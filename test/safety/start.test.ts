@@ -7,7 +7,18 @@ import { disk } from '../native/disk.fake';
 import { faults } from '../native/faults.fake';
 import { launch, quit, saveReceipt } from '../support/app';
 import { STROKE } from '../support/household';
-import { alterDatabase, backUp, check, DATABASE, fileHashes, ignoreProgress, IMAGES, query, saveDisk, settle } from '../support/stored';
+import {
+  alterDatabase,
+  backUp,
+  check,
+  DATABASE,
+  fileHashes,
+  ignoreProgress,
+  IMAGES,
+  query,
+  saveDisk,
+  settle,
+} from '../support/stored';
 
 const PAGE_BYTES = 4096;
 
@@ -43,8 +54,19 @@ const MISHAPS = [
   ['cut short', 'databaseDamaged', cutDatabase],
   ['damaged in one table', 'databaseDamaged', () => damage('documents', (page) => page.fill(7))],
   ['short of a table', 'databaseDamaged', () => alterDatabase('DROP TABLE plans')],
-  ['from a newer version', 'databaseTooNew', () => alterDatabase('CREATE TABLE tags (id); PRAGMA user_version = 99')],
-  ['emptied of rows', 'databaseMissing', () => alterDatabase(['documents', 'pages', 'cases', 'people'].map((table) => `DELETE FROM ${table}`).join(';'))],
+  [
+    'from a newer version',
+    'databaseTooNew',
+    () => alterDatabase('CREATE TABLE tags (id); PRAGMA user_version = 99'),
+  ],
+  [
+    'emptied of rows',
+    'databaseMissing',
+    () =>
+      alterDatabase(
+        ['documents', 'pages', 'cases', 'people'].map((table) => `DELETE FROM ${table}`).join(';'),
+      ),
+  ],
   ['of no length', 'databaseMissing', () => disk.write(DATABASE, '')],
   ['gone', 'databaseMissing', () => disk.remove(DATABASE)],
 ];
@@ -75,17 +97,22 @@ test('damage that start-up does not meet ends all writing once it is met', async
   const { database, pages, ledger } = await launch();
   database.onDamage = jest.fn();
   await expect(pages.load([backedUp.id])).rejects.toMatchObject({ code: 'databaseDamaged' });
-  await expect(ledger.apply(setNote(backedUp.caseId, 'x'))).rejects.toMatchObject({ code: 'databaseDamaged' });
+  await expect(ledger.apply(setNote(backedUp.caseId, 'x'))).rejects.toMatchObject({
+    code: 'databaseDamaged',
+  });
   expect(database.onDamage).toHaveBeenCalled();
   expect(fileHashes()).toEqual(before);
 });
 
-test.each(['pageFiles', 'sqlite_autoindex_documents_1'])('the sweep takes no image when %s silently loses its entries', async (index) => {
-  damage(index, (page) => page.fill(0, 3, 5));
-  const before = fileHashes();
-  await quit(await launch());
-  expect(fileHashes()).toEqual(before);
-});
+test.each(['pageFiles', 'sqlite_autoindex_documents_1'])(
+  'the sweep takes no image when %s silently loses its entries',
+  async (index) => {
+    damage(index, (page) => page.fill(0, 3, 5));
+    const before = fileHashes();
+    await quit(await launch());
+    expect(fileHashes()).toEqual(before);
+  },
+);
 
 test('starting again from the photos loses none, at whatever step it is killed', async () => {
   for (let step = 1, wasKilled = true; wasKilled; step++) {

@@ -12,16 +12,37 @@ import { saveReceipt } from './app';
 import { whiteJpeg } from './pixels';
 import { settle } from './stored';
 
-export const ODD_NAMES = ['<img src=x>', "'; DROP TABLE people; --", '../x', '👩‍⚕️🏥 "\\u0041"', '가'.repeat(200), '007'];
+export const ODD_NAMES = [
+  '<img src=x>',
+  "'; DROP TABLE people; --",
+  '../x',
+  '👩‍⚕️🏥 "\\u0041"',
+  '가'.repeat(200),
+  '007',
+];
 
-export const STROKE = { points: [{ x: 0.2, y: 0.5 }, { x: 0.8, y: 0.5 }], width: 0.2 };
+export const STROKE = {
+  points: [
+    { x: 0.2, y: 0.5 },
+    { x: 0.8, y: 0.5 },
+  ],
+  width: 0.2,
+};
 
 /** Has ML Kit see these lines, one under the other, on any image. */
 export function printLines(...lines) {
   mlKit.sees = () =>
     lines.map((text, row) => {
       const [top, bottom] = [4 + row * 10, 10 + row * 10];
-      return { text, corners: [{ x: 4, y: top }, { x: 56, y: top }, { x: 56, y: bottom }, { x: 4, y: bottom }] };
+      return {
+        text,
+        corners: [
+          { x: 4, y: top },
+          { x: 56, y: top },
+          { x: 56, y: bottom },
+          { x: 4, y: bottom },
+        ],
+      };
     });
 }
 
@@ -38,7 +59,12 @@ export async function storeHousehold(app, names = ODD_NAMES) {
   await app.ledger.apply(
     inSequence([
       savePerson({ id: 'child', label: names[0], sharePercent: 80 }),
-      setRules(2025, { ...UNSET_RULES, deductiblePerCase: 10_000, annualLimit: 500_000, claimWindowMonths: 6 }),
+      setRules(2025, {
+        ...UNSET_RULES,
+        deductiblePerCase: 10_000,
+        annualLimit: 500_000,
+        claimWindowMonths: 6,
+      }),
       changeSettings({ claimant: { name: names[1], department: '총무팀', employeeNumber: '0042' } }),
     ]),
   );
@@ -52,7 +78,9 @@ export async function storeHousehold(app, names = ODD_NAMES) {
     documents.push(await saveReceipt(app, fields, { image: await whiteJpeg(60 + index, 80) }));
   }
   await app.pages.update(documents[0].id, { strokes: [STROKE] });
-  await app.ledger.apply(inSequence([setNote(documents[0].caseId, names.join('\n')), markSubmitted([documents.at(-1).caseId])]));
+  await app.ledger.apply(
+    inSequence([setNote(documents[0].caseId, names.join('\n')), markSubmitted([documents.at(-1).caseId])]),
+  );
   printLines('진료비 영수증', '다솜약국', '주민등록번호 900101-1234567', '환자부담 총액 12,300');
   await importPhoto(app);
   return documents;

@@ -21,7 +21,8 @@ export const settle = () => new Promise((done) => setImmediate(done));
 export const hashOf = (bytes) => createHash('sha256').update(bytes).digest('base64');
 
 /** Every file's hash, by URI. */
-export const fileHashes = (folder?) => Object.fromEntries(disk.list(folder).map((uri) => [uri, hashOf(disk.read(uri))]));
+export const fileHashes = (folder?) =>
+  Object.fromEntries(disk.list(folder).map((uri) => [uri, hashOf(disk.read(uri))]));
 
 export const filesHolding = (text) => disk.list().filter((uri) => Buffer.from(disk.read(uri)).includes(text));
 
@@ -43,11 +44,14 @@ function withDatabase(work) {
   }
 }
 
-export const alterDatabase = (sql) => withDatabase((database) => disk.write(DATABASE, database.run(sql).export()));
+export const alterDatabase = (sql) =>
+  withDatabase((database) => disk.write(DATABASE, database.run(sql).export()));
 
 export function query(sql) {
   const [{ columns, values } = { values: [] }] = withDatabase((database) => database.exec(sql));
-  return Array.from(values, (row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
+  return Array.from(values, (row) =>
+    Object.fromEntries(columns.map((column, index) => [column, row[index]])),
+  );
 }
 
 /** Each table's rows. */
@@ -57,7 +61,11 @@ export function storedRows() {
 }
 
 export async function backUp(app, passphrase = PASSPHRASE) {
-  const { file, ...facts } = await writeBackup(app, { passphrase, title: 'Backup', progress: ignoreProgress });
+  const { file, ...facts } = await writeBackup(app, {
+    passphrase,
+    title: 'Backup',
+    progress: ignoreProgress,
+  });
   await file.share('');
   await file.discard();
   return { ...facts, bytes: shareSheet.shared.at(-1).bytes };

@@ -24,13 +24,21 @@ test.each([
   [{ lastBackupAt: noon('2025-03-11') }, '2026-01-01', null],
   [{ backupNoticeDismissedAt: noon('2025-04-09') }, '2025-05-08', null],
   [{ backupNoticeDismissedAt: noon('2025-04-09') }, '2025-05-09', 'overdue'],
-])('30 days count from the oldest unsaved change or the last dismissal: %j on %s', (settings, today, nudge) => {
-  expect(backupNudge(saved(settings).ledger, today)).toBe(nudge);
-});
+])(
+  '30 days count from the oldest unsaved change or the last dismissal: %j on %s',
+  (settings, today, nudge) => {
+    expect(backupNudge(saved(settings).ledger, today)).toBe(nudge);
+  },
+);
 
-test.each(['lastBackupAt', 'backupNoticeDismissedAt'])('a submission nudges until %s is after it', (answer) => {
-  const builder = saved({ [answer]: noon('2025-03-09') });
-  builder.apply(markSubmitted([...builder.ledger.cases.keys()]));
-  expect(backupNudge(builder.ledger, '2025-03-10')).toBe('submitted');
-  expect(backupNudge(builder.apply(changeSettings({ [answer]: noon('2025-03-11') })).ledger, '2025-03-11')).toBeNull();
-});
+test.each(['lastBackupAt', 'backupNoticeDismissedAt'])(
+  'a submission nudges until %s is after it',
+  (answer) => {
+    const builder = saved({ [answer]: noon('2025-03-09') });
+    builder.apply(markSubmitted([...builder.ledger.cases.keys()]));
+    expect(backupNudge(builder.ledger, '2025-03-10')).toBe('submitted');
+    expect(
+      backupNudge(builder.apply(changeSettings({ [answer]: noon('2025-03-11') })).ledger, '2025-03-11'),
+    ).toBeNull();
+  },
+);

@@ -50,6 +50,7 @@ export class Launcher {
         .then(work)
         .then(() => done, explain);
       this.show(await this.tryToStart(), notice);
+      this.askForReminders();
     });
   }
 
@@ -69,6 +70,14 @@ export class Launcher {
     } catch (error) {
       return { problem: KNOWN_PROBLEMS.find((code) => isFailure(error, code)) ?? 'unexpected' };
     }
+  }
+
+  /** A restored backup can bring deadlines to a phone that has never been asked about notifications. */
+  private askForReminders(): void {
+    if (!this.running) return;
+    const { claims, clock, reminders } = this.running;
+    const mayAsk = claims.deadlines.some(({ deadline }) => deadline >= clock.today);
+    reminders.reconcile({ mayAsk }).catch(() => {});
   }
 
   private async stopRunning(): Promise<void> {

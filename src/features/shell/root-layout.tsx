@@ -22,9 +22,12 @@ export function RootLayout(): ReactNode {
 }
 
 function Screens(): ReactNode {
-  const { notifications } = useApp().platform;
+  const { notifications, pdf } = useApp().platform;
   useEffect(() => notifications.onTap((route) => router.push(route)), [notifications]);
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().ground } }} />
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().ground } }} />
+      <pdf.Host />
+    </>
   );
 }

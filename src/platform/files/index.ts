@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 
 import { Failure, type StorageFailure } from '@/domain/failure';
 
-import { IMAGES_FOLDER, segmentsOf } from './path';
+import { IMAGES_FOLDER, OUTGOING_FOLDER, segmentsOf } from './path';
 import { temporaryFolders } from './temporary';
 import type { Files } from './types';
 import { appendBytes, explainWriteError } from './write-file';
@@ -62,6 +62,11 @@ export const files: Files = {
     const directory = new Directory(Paths.document, ...segmentsOf(folder));
     if (!directory.exists) return [];
     return directory.list().flatMap((entry) => (entry instanceof File ? `${folder}/${entry.name}` : []));
+  },
+
+  async sweepOutgoing() {
+    const folder = new Directory(Paths.cache, OUTGOING_FOLDER);
+    if (folder.exists) folder.delete();
   },
 
   async sweepTemporary() {

@@ -51,5 +51,7 @@ export const files: Files = {
     return paths;
   },
 
-  sweepTemporary: () => removeAt(OUTGOING_FOLDER),
+  sweepOutgoing: () => removeAt(OUTGOING_FOLDER),
+
+  sweepTemporary: () => files.sweepOutgoing(),
 };

@@ -22,6 +22,8 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** The paths of the files in a folder. */
   list(folder: string): Promise<string[]>;
+  /** Removes the PDFs, tables and backups that were made to be shared. */
+  sweepOutgoing(): Promise<void>;
   /**
    * Removes what pickers, the printer, image caches and earlier exports left outside the stored data. That
    * includes picked files still in use, so it is for launch and for erasing everything.
