@@ -29,6 +29,8 @@ export function readPaper(page: RecognizedPage, { today, excludedWords }: Readin
   const dates = labelDates(sheet, sheet.dates);
   const treatment = readTreatmentDate(sheet, form, dates);
   const money = readMoney(sheet, form, excludedWords, daysOfStay(treatment));
+  // A paper that may be a receipt must not pass without its amount.
+  const amountDoubt = type.doubt && !money.patientPaid.chosen ? 'notFound' : money.patientPaid.doubt;
 
   const fields: FieldReadings = {
     type,
@@ -36,7 +38,7 @@ export function readPaper(page: RecognizedPage, { today, excludedWords }: Readin
     institutionName: toField(sheet, name),
     treatmentDate: toField(sheet, treatment),
     paymentDate: toField(sheet, readPaymentDate(sheet, form, dates, treatment)),
-    patientPaid: toField(sheet, money.patientPaid),
+    patientPaid: toField(sheet, { ...money.patientPaid, doubt: amountDoubt }),
   };
   const marks: PaperMarks = {
     businessNumber: readBusinessNumber(sheet),

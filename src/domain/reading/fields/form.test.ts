@@ -18,6 +18,11 @@ it.each([
     '진료비 세부산정내역\n진료비 계산서·영수증 세부산정내역을 발급합니다.',
     'itemized',
   ],
+  [
+    "a pharmacy's strip that is a card slip too",
+    '신용승인\n카드번호 | 승인번호 | 일시불 | 매입사\n약제비총액 | 17,450\n보험자부담금 | 12,250',
+    'receipt',
+  ],
   ["a statement's later page", '항목 | 일자 | 코드 | 명칭 | 금액 | 횟수 | 일수', 'itemized'],
   [
     'a payment certificate',

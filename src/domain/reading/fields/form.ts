@@ -46,7 +46,7 @@ const FORMS = {
     cues: { prescriptionTitle: 4.5, prescriptionWord: 2.25, issueNumber: 1 },
   },
   certificate: { type: 'other', cues: { certificateTitle: 9, certificateWord: 5 } },
-  cardSlip: { type: 'other', cues: { slipTitle: 2, slipWord: 1.25 } },
+  cardSlip: { type: 'other', cues: { slipTitle: 2, slipWord: 1.25, medicineCost: -4, insurerShare: -2 } },
   letter: { type: 'other', cues: { letterTitle: 3, letterWord: 2 } },
 } as const satisfies Record<string, FormSigns>;
 

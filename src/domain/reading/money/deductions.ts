@@ -32,13 +32,10 @@ export function readDeductions(sheet: Sheet, total: Amount, isTotalSure: boolean
   const before = earlier?.value ?? 0;
   const paid = moneyPaid(sheet, column);
   const printed = column.filter((amount) => amount !== earlier).map((amount) => amount.value);
-  const discounts = discountsOf(sheet, column);
-  const gap = paid && isTotalSure ? total.value - before - paid : 0;
-  const mended = discounts
-    .filter(({ value }) => differsByOneDigit(String(value), String(gap)))
-    .map(({ item }) => ({ item, value: gap }));
-  const choices = [discounts, ...[...discounts, ...mended].map((discount) => [discount]), []];
-  const { taken, alreadyPaid } = reconcile({ total: total.value, isTotalSure, before, choices, printed });
+  const choices = discountChoices(sheet, column, paid && isTotalSure ? total.value - before - paid : 0);
+  const settled = reconcile({ total: total.value, isTotalSure, before, choices, printed });
+  if (!settled && choices.flat().length > 0) return { notPaid: [], isExplained: false };
+  const { taken = [], alreadyPaid } = settled ?? {};
 
   const owed = total.value - sumOf(taken);
   const unpaid = firstAmountFor(sheet, 'unpaid');
@@ -81,7 +78,7 @@ function reconcile({ total, isTotalSure, before, choices, printed }: Settlement)
       if (isPrinted(rest)) return { alreadyPaid, taken };
     }
   }
-  return { alreadyPaid: 0, taken: [] };
+  return undefined;
 }
 
 /** The last sum that is printed twice as due or paid. */
@@ -91,19 +88,28 @@ function moneyPaid(sheet: Sheet, column: readonly Amount[]): number | undefined 
   return values.filter((value, at) => values.indexOf(value) < at).pop();
 }
 
-function discountsOf(sheet: Sheet, column: readonly Amount[]): Discount[] {
-  const named = sheet.labelsFor('discount', 'rounding').flatMap((label) => {
-    const amount = amountBeside(sheet, label);
-    return amount ? [{ ...amount, item: label.spelling }] : [];
-  });
-  if (named.length > 0) return distinct(named);
+/** `gap` is how much less than the total was paid, where both are certain. */
+function discountChoices(sheet: Sheet, column: readonly Amount[], gap: number): Discount[][] {
+  const named = distinct(
+    sheet.labelsFor('discount', 'rounding').flatMap((label) => {
+      const amount = amountBeside(sheet, label);
+      return amount ? [{ ...amount, item: label.spelling }] : [];
+    }),
+  );
+  const mended = named
+    .filter(({ value }) => differsByOneDigit(String(value), String(gap)))
+    .map(({ item }) => ({ item, value: gap }));
+  const unnamed = unnamedDiscounts(sheet, column, gap).map(({ value }) => ({ item: '', value }));
+  const single = [...named, ...mended, ...unnamed].map((discount) => [discount]);
+  return [...(named.length > 1 ? [named] : []), ...single, []];
+}
 
-  // Vendors have many words for it. Whatever else stands above the money due, and wasn't paid before, is one.
+/** Vendors have many words for a discount, so it is also known by standing above the money due, or by its size. */
+function unnamedDiscounts(sheet: Sheet, column: readonly Amount[], gap: number): Amount[] {
+  if (sheet.labelsFor('alreadyPaid').length === 0) return [];
   const [due] = amountsFor(sheet, 'due');
-  if (!due || sheet.labelsFor('alreadyPaid').length === 0) return [];
-  const explained = amountsFor(sheet, 'alreadyPaid', 'unpaid', 'received', 'overCeiling');
-  return column
-    .filter((amount) => amount.y < due.y && !explained.includes(amount))
-    .slice(0, 1)
-    .map((amount) => ({ ...amount, item: '' }));
+  const explained = amountsFor(sheet, 'alreadyPaid', 'unpaid', 'overCeiling', ...SETTLING_LABELS);
+  return column.filter(
+    (amount) => !explained.includes(amount) && (amount.value === gap || (due && amount.y < due.y)),
+  );
 }

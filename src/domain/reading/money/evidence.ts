@@ -2,6 +2,7 @@ import { sortBy } from '../../collections';
 import type { Verdict } from '../fields/verdict';
 import type { Doubt } from '../reading';
 import type { Amount, Sheet } from '../sheet';
+import { differingPlaces } from '../text/digits';
 import { amountsFor } from './pairing';
 
 /** Why an amount may be the patient's total. */
@@ -43,7 +44,7 @@ export function weighEvidence(sheet: Sheet, evidence: readonly Evidence[]): Verd
   const [best] = ranked;
   if (!best) return { ...guess(sheet), others };
   const rival = ranked.find((each) => each.amount.value !== best.amount.value);
-  return { chosen: best.amount, doubt: doubtOf(best, rival), others };
+  return { chosen: best.amount, doubt: doubtOf(best, rival, isDisputed(best.amount, evidence)), others };
 }
 
 /** Sums that come to one printed amount were read right, so they speak against another that is printed once. */
@@ -76,13 +77,25 @@ function scoreOf({ isLabelled, isInPlace, sums, repeats }: Evidence): number {
   return position + WEIGHTS[sums] + WEIGHTS.repeat * Math.min(repeats, MOST_REPEATS);
 }
 
+/** The same print tends to be misread in the same way, so copies prove nothing where the print is unclear. */
+function isDisputed({ value, isDoubtful }: Amount, evidence: readonly Evidence[]): boolean {
+  const digits = String(value);
+  const others = evidence.map(({ amount }) => String(amount.value)).filter((other) => other !== digits);
+  return (
+    isDoubtful ||
+    others.some((other) => other.length === digits.length && differingPlaces(other, digits).length <= 2)
+  );
+}
+
 /** An amount is sure when one thing shows that it is the right cell, and another that its digits are right. */
-function doubtOf(best: Evidence, rival: Evidence | undefined): Doubt | null {
+function doubtOf(best: Evidence, rival: Evidence | undefined, isUnclear: boolean): Doubt | null {
   const { isLabelled, isInPlace, sums, repeats } = best;
   if (sums === 'disagree') return 'sumsDisagree';
   if (rival && scoreOf(best) - scoreOf(rival) < CLEAR_LEAD) return 'severalCandidates';
-  if (isLabelled && sums === 'unmatched') return repeats >= MOST_REPEATS ? null : 'sumsDisagree';
-  if (isLabelled) return sums !== 'unknown' || repeats > 0 ? null : 'unconfirmed';
-  if (sums === 'exact') return isInPlace || repeats > 0 ? null : 'noLabel';
-  return sums === 'rounded' && isInPlace && repeats > 0 ? null : 'noLabel';
+  if (sums === 'exact') return isLabelled || isInPlace || repeats > 0 ? null : 'noLabel';
+  if (sums === 'rounded') return isLabelled || (isInPlace && repeats > 0) ? null : 'noLabel';
+  if (!isLabelled) return 'noLabel';
+  if (sums === 'unmatched' && repeats < MOST_REPEATS) return 'sumsDisagree';
+  if (repeats === 0) return 'unconfirmed';
+  return isUnclear ? 'hardToRead' : null;
 }

@@ -51,7 +51,11 @@ export function readGrid(
   const [first] = totals;
 
   const insuredEdge = insuredEdgeOf(sheet, totals);
-  const top = sheet.labelsFor('copayment')[0]?.y ?? -Infinity;
+  const [head] = sortBy(
+    sheet.labelsFor('copayment', 'uninsured', 'hospitalWord', 'gridRow'),
+    (label) => label.y,
+  );
+  const top = head ? head.y - head.height : -Infinity;
   const items = lines.filter(([{ y }]) => y > top && y < (first?.y ?? Infinity));
   return {
     items: items.map((line) => toRow(line[0], line, insuredEdge)),

@@ -67,7 +67,7 @@ export function hospitalEvidence(sheet: Sheet, bill: HospitalBill): Evidence[] {
       isLabelled,
       isInPlace: amount === inPlace,
       sums: checkSums(amount.value, results, bill.grid),
-      repeats: columnUnder(sheet, amount).filter(isSame).length + Number(workedBack.some(isSame)),
+      repeats: [...columnUnder(sheet, amount), ...workedBack].filter(isSame).length,
     };
   });
   // Where its own cell is misread, the money paid and the deductions still come to the total.
@@ -96,7 +96,7 @@ function patientShares(sheet: Sheet, { grid: { totals }, cost }: HospitalBill): 
   const shares = cost ? insurerShares.map((share) => cost.value - share) : [];
   if (totals) shares.push(totals.copayment + totals.uninsured);
   const overCeiling = firstAmountFor(sheet, 'overCeiling');
-  return shares.flatMap((share) => [share - overCeiling, share]);
+  return shares.filter((share) => share > 0).flatMap((share) => [share - overCeiling, share]);
 }
 
 function checkSums(value: number, results: readonly number[], { totals, addsUp }: Grid): Evidence['sums'] {

@@ -28,6 +28,16 @@ describe("a hospital receipt's amount", () => {
     expect([value, candidates[0].value]).toEqual([39_500, 89_500]);
   });
 
+  it('is flagged where its copies differ and no sums decide between them', () => {
+    const page = hospitalReceipt({ cost: '', sums: '', total: '89,500' }).replace('39,500', '89,500');
+    expect(amountOf(page).doubt).toBe('hardToRead');
+  });
+
+  it('is worked back from the money paid where its own cell is misread', () => {
+    const page = hospitalReceipt({ total: '극,500', alreadyPaid: '10,000', paid: '29,500' });
+    expect(amountOf(page)).toMatchObject({ value: 39_500, doubt: 'noLabel' });
+  });
+
   it('is flagged where only its label vouches for it', () => {
     expect(amountOf('진료비 영수증\n환자부담 총액 | 12,300')).toMatchObject({
       value: 12_300,
@@ -116,7 +126,7 @@ describe("a pharmacy receipt's amount", () => {
 });
 
 it('only offers the amount of a paper that repeats a receipt', () => {
-  const slip = '신용카드 매출전표\n가맹점명 | 솔내음내과의원\n승인번호 | 30018842\n합계 | 39,500원';
+  const slip = '신용카드 매출전표\n가맹점명 | 솔내음내과의원\n일시불\n승인번호 | 30018842\n합계 | 39,500원';
   const { value, doubt, candidates } = amountOf(slip);
   expect([value, doubt, candidates[0].value]).toEqual([null, null, 39_500]);
 });
@@ -186,6 +196,14 @@ describe('parts', () => {
     ["an item's amount does not fit the sums", { item: '제증명료', extra: '28,000' }],
   ])('flags the amount instead where %s', (_, changes) => {
     expect(amountOf(hospitalReceipt(changes))).toMatchObject({ value: 39_500, doubt: 'sumsDisagree' });
+  });
+
+  it('knows a discount by its size where it stands under the money paid', () => {
+    const page = hospitalReceipt({ paid: '36,500' }).replace(
+      '\n    합계',
+      '\n| | | | 직원 우대 | 3,000\n합계',
+    );
+    expect(read(page).parts).toEqual([notPaid(3_000, '')]);
   });
 
   it('knows a room by its place where its heading is unread', () => {

@@ -29,7 +29,7 @@ export function readMoney(
 ): Money {
   if (form !== 'hospitalReceipt' && form !== 'pharmacyReceipt') {
     return {
-      patientPaid: { doubt: form === 'unknown' ? 'notFound' : null, others: figuresToOffer(sheet, form) },
+      patientPaid: { doubt: null, others: figuresToOffer(sheet, form) },
       parts: [],
     };
   }

@@ -100,7 +100,8 @@ function checkPartly(amount: Amount, column: readonly Amount[]): Evidence['sums'
     (share, at) =>
       (at > 0 && above[0] === share + amount.value) || above.includes(amount.value - share, at + 1),
   );
-  return holds && above.length >= SHARES ? 'exact' : 'unknown';
+  if (above.length < SHARES) return 'unknown';
+  return holds ? 'exact' : 'unmatched';
 }
 
 function driftFrom(label: Spot, amount: Spot): number {

@@ -31,18 +31,11 @@ const BRACKETED_END = /[([][^)]*원[^가-힣]*$/;
 export function findNames(sheet: Sheet): Name[] {
   const cells = sheet.cells.filter((cell) => syllablesOf(cell.value).length >= SHORTEST_NAME);
   const named = cells.filter((cell) => holdsEnding(cell.value) && !isInSentence(cell));
-  const labelled = unique(
-    sheet.labelsFor('issuer').flatMap(
-      (label) =>
-        valueOf(sheet, label, named) ??
-        valueOf(
-          sheet,
-          label,
-          cells.filter((cell) => gapBetween(label, cell) < WIDEST_GAP),
-        ) ??
-        [],
-    ),
-  );
+  const besideLabel = (label: Label) => {
+    const near = cells.filter((cell) => gapBetween(label, cell) < WIDEST_GAP);
+    return valueOf(sheet, label, named) ?? valueOf(sheet, label, near) ?? [];
+  };
+  const labelled = unique(sheet.labelsFor('issuer').flatMap(besideLabel));
   const inPlace = labelled.length > 0 ? labelled : betweenNumberAndPhone(sheet, cells);
   const departments = sheet
     .labelsFor('department')
@@ -66,7 +59,7 @@ export function findNames(sheet: Sheet): Name[] {
   };
   return [...inPlace, ...elsewhere.slice(-MOST_NAMES)]
     .map(toName)
-    .filter((name) => (name.isInPlace || name.endsWell) && !isCommonNoun(name.value));
+    .filter((name) => (name.isInPlace || (name.endsWell && name.mending < 1)) && !isCommonNoun(name.value));
 }
 
 /** The text on a label's right, unless the next label comes first, as it does where the cell is empty. */

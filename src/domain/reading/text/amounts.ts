@@ -8,8 +8,8 @@ export interface Amount extends Printed<number> {
 
 /** 12,300 or 12.300. One more digit may follow: the circled number of the next cell. */
 const GROUPED = /(?<!\d[,.]?|\S,)[1-9]\d{0,2}(?:(?: ?[,.]{1,2} ?|[:;](?=0))\d{3}){1,2}(?!\d\d|[,.]\d|m[glL])/;
-/** 12300, unless it is a piece of a date, a time, a phone number, a code or a formula. */
-const BARE = /(?<![\w+제]|\d[-.,:/~]|\*-|\S,)(?:[1-9]\d{1,7}|0)(?![\w+)%]|[-.,:/~][\d*])/;
+/** 12300, unless it is a piece of a longer amount, a date, a time, a phone number, a code or a formula. */
+const BARE = /(?<![\w+제]|\d[-.,:/~]|\*-|\S,)(?!(?<=[,.])\d{3}\b)(?:[1-9]\d{1,7}|0)(?![\w+)%]|[-.,:/~][\d*])/;
 /** Years, months, days, times, ages, beds, rooms, floors, articles, tablets. */
 const UNITS = '[년월일회세인호층조정]';
 const AMOUNT = new RegExp(`${GROUPED.source}|${BARE.source}(?!${UNITS})`, 'g');

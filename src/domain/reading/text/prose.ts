@@ -4,9 +4,9 @@ import { isSyllable } from './hangul';
 /** A particle ties the noun before it, or an amount in 원 (won), into a sentence. */
 const PARTICLE = '(?:이란|이며|으로|에는|에서|[은는이가을를의에과와란])(?![가-힣])';
 const STARTS_WITH_PARTICLE = new RegExp(`^(?:원|일)?${PARTICLE}`);
-/** Polite endings, "in case", "according to", "or", "can", or two words that end in particles. */
+/** Polite endings, "in case", "according to", "or", "can", two percentages, or two words that end in particles. */
 const SENTENCE =
-  /[합습됩입냅]니다|[하마]세요|경우|따[라른]|또는|이후|이며|수 ?[있없]|(?:[가-힣][은는을를에며] .*){2}/;
+  /[합습됩입냅]니다|[하마]세요|경우|따[라른]|또는|이후|이며|수 ?[있없]|\d%.*\d%|(?:[가-힣][은는을를에며] .*){2}/;
 /** In characters. */
 const REACH = 30;
 /** A sentence ends at a cell's edge, a colon or an amount. */

@@ -18,7 +18,7 @@ it.each([
   expect(amountIn(text)).toBe(12_300);
 });
 
-it.each(['02-000-1234', '2025-03-10', '14:05', '250mg', '701호', '(1+2+3)', ''])(
+it.each(['02-000-1234', '2025-03-10', '14:05', '250mg', ',600', '701호', '(1+2+3)', ''])(
   'finds no amount in "%s"',
   (text) => {
     expect(amountIn(text)).toBeNull();
