@@ -5,15 +5,12 @@ import type { CaseSummary } from '@/domain/cases/summary';
 import { setNote } from '@/domain/changes/cases';
 import { textField, type } from '@/domain/typing/field-rules';
 import { caseDetailText } from '@/i18n/case-detail';
-import { common } from '@/i18n/common';
 import { fieldProblems } from '@/i18n/field-problems';
 import { useText } from '@/i18n/language';
-import { Button } from '@/ui/button';
+import { FormSheet } from '@/ui/form/form-sheet';
 import { TextField } from '@/ui/form/text-field';
 import { useCheckedForm } from '@/ui/form/use-checked-form';
-import { useConfirmDiscard } from '@/ui/form/use-leave-guard';
 import { ListRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
 
 import { useApp } from '../shell/use-app';
 
@@ -40,21 +37,15 @@ function NoteSheet({ summary, onClose }: { summary: CaseSummary; onClose(): void
   const text = useText(caseDetailText);
   const problems = useText(fieldProblems);
   const schema = useMemo(() => type({ note: textField(problems, { max: MAX_NOTE_LENGTH }) }), [problems]);
-  const { control, handleSubmit, formState } = useCheckedForm(schema, { note: summary.note });
-  const confirmDiscard = useConfirmDiscard(formState.isDirty);
-
-  const save = handleSubmit(async ({ note }) => {
-    await ledger.apply(setNote(summary.id, note));
-    onClose();
-  });
 
   return (
-    <Sheet
+    <FormSheet
       title={summary.note ? text.editNote : text.addNote}
-      onClose={() => void confirmDiscard(onClose)}
-      footer={<Button label={useText(common).save} onPress={save} />}
+      form={useCheckedForm(schema, { note: summary.note })}
+      onSave={({ note }) => ledger.apply(setNote(summary.id, note))}
+      onClose={onClose}
     >
-      <TextField control={control} name="note" label={text.note} autoFocus multiline />
-    </Sheet>
+      {({ control }) => <TextField control={control} name="note" label={text.note} autoFocus multiline />}
+    </FormSheet>
   );
 }

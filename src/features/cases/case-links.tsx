@@ -12,6 +12,7 @@ import { Touchable } from '@/ui/touchable';
 
 import { useApp } from '../shell/use-app';
 import { CaseFace } from './case-face';
+import { useWhileFocused } from './use-while-focused';
 
 interface CaseLinksProps {
   cases: readonly Case[];
@@ -27,7 +28,7 @@ const renderCase = ({ item }: { item: Case }): ReactNode => <CaseLink id={item.i
 export function CaseLinks({ cases, header, empty }: CaseLinksProps): ReactNode {
   return (
     <LegendList
-      data={cases}
+      data={useWhileFocused(cases)}
       keyExtractor={idOf}
       renderItem={renderCase}
       recycleItems

@@ -13,6 +13,7 @@ import { useBrowserGestures } from './drag/use-browser-gestures';
 import { ListFooter, ListHeader, ListHeading } from './list-parts';
 import { keyOf, listItemsOf, typeOf, type ListItem } from './list-items';
 import { useScrollToArrival } from './use-scroll-to-arrival';
+import { useWhileFocused } from './use-while-focused';
 
 interface CaseListProps {
   drag: CaseDrag;
@@ -23,11 +24,11 @@ export const CaseList = observer(function CaseList({ drag, onMenu }: CaseListPro
   const { estimate, dueSoon } = useApp().claims;
   const { list, view, onMetricsChange } = drag.surface;
   const [expanded] = useState(() => observable.set<string>());
-  const items = useMemo(() => listItemsOf(estimate.cases, dueSoon), [estimate, dueSoon]);
+  const items = useWhileFocused(useMemo(() => listItemsOf(estimate.cases, dueSoon), [estimate, dueSoon]));
   // The gesture belongs to the card that it began on, so that card must outlast any scrolling.
   const heldId = drag.held?.summary.id;
   const alwaysRender = useMemo(() => ({ keys: heldId ? [heldId] : [] }), [heldId]);
-  const onReady = useScrollToArrival(list);
+  const onLoad = useScrollToArrival(list, items);
   useBrowserGestures(drag);
 
   const renderItem = useCallback(
@@ -45,7 +46,6 @@ export const CaseList = observer(function CaseList({ drag, onMenu }: CaseListPro
       <LegendList
         ref={list}
         data={items}
-        dataKey={estimate.year}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
@@ -56,7 +56,7 @@ export const CaseList = observer(function CaseList({ drag, onMenu }: CaseListPro
         ListHeaderComponent={ListHeader}
         ListFooterComponent={ListFooter}
         onMetricsChange={onMetricsChange}
-        onReady={onReady}
+        onLoad={onLoad}
       />
     </View>
   );

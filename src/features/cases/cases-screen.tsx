@@ -7,6 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import type { Subject } from '@/domain/cases/transfer';
 import { casesText } from '@/i18n/cases';
@@ -29,7 +30,8 @@ import { SubjectMenu } from './subject-menu';
 export const CasesScreen = observer(function CasesScreen(): ReactNode {
   const text = useText(casesText);
   const { ledger, platform } = useApp();
-  const [drag] = useState(() => new CaseDrag(ledger, platform.haptics));
+  const finger = useSharedValue({ x: 0, y: 0 });
+  const [drag] = useState(() => new CaseDrag(finger, ledger, platform.haptics));
   const [menuSubject, setMenuSubject] = useState<Subject | null>(null);
   const isEmpty = ledger.current.cases.size === 0;
 

@@ -1,31 +1,42 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type RefObject } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type RefObject } from 'react';
 
 import { useApp } from '../shell/use-app';
+import { keyOf, type ListItem } from './list-items';
 import { UNDO_BAR_ROOM } from './list-parts';
 
 const OUTLINED_FOR_MS = 2000;
 
 /**
- * Brings the card that papers have just come into on screen, once the user is back at the list. Call it in an
- * `observer`, and hand its result to the list as `onReady`.
+ * Starts each year at its top, and brings the card that papers have just come into on screen once the user is
+ * back at the list. Call it in an `observer`, and hand its result to the list as `onLoad`.
  */
-export function useScrollToArrival(list: RefObject<LegendListRef | null>): () => void {
+export function useScrollToArrival(
+  list: RefObject<LegendListRef | null>,
+  items: readonly ListItem[],
+): () => void {
   const { claims } = useApp();
   const { arrival, year } = claims;
-  const [readyYear, setReadyYear] = useState<number>();
-  const isReady = readyYear === year;
+  const [isLoaded, setLoaded] = useState(false);
+  const isInView = useIsFocused() && isLoaded;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!arrival || !isReady) return;
-      const index = list.current?.getState().indexByKey(arrival.caseId);
-      if (index !== undefined)
-        void list.current?.scrollIndexIntoView({ index, viewportMargin: { end: UNDO_BAR_ROOM } });
-      const timer = setTimeout(() => claims.forgetArrival(), OUTLINED_FOR_MS);
-      return () => clearTimeout(timer);
-    }, [arrival, claims, isReady, list]),
-  );
-  return () => setReadyYear(year);
+  useEffect(() => {
+    if (list.current?.getState().scroll) void list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [list, year]);
+
+  useEffect(() => {
+    if (!arrival || !isInView) return;
+    const index = items.findIndex((item) => keyOf(item) === arrival.caseId);
+    // The list leaves a gap above its rows if one of them is measured during an animated scroll.
+    void list.current?.scrollIndexIntoView({
+      index,
+      animated: false,
+      viewportMargin: { end: UNDO_BAR_ROOM },
+    });
+    const timer = setTimeout(() => claims.forgetArrival(), OUTLINED_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [arrival, claims, isInView, items, list]);
+
+  return () => setLoaded(true);
 }

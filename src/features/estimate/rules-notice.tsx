@@ -15,7 +15,12 @@ export function RulesNotice({ estimate: { year, unsetRules } }: { estimate: Esti
   if (unsetRules.length === 0) return null;
   return (
     <Notice {...text.unsetRules(unsetRules.map((name) => rule[name]))}>
-      <Button small label={text.setRules} onPress={() => router.navigate(`/settings/rules?year=${year}`)} />
+      <Button
+        small
+        kind="tinted"
+        label={text.setRules}
+        onPress={() => router.navigate(`/settings/rules?year=${year}`)}
+      />
     </Notice>
   );
 }

@@ -1,5 +1,5 @@
 import { action, makeObservable, observable, observableRef } from 'mobx';
-import { makeMutable } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { transferOf, type Destination, type Subject, type Transfer } from '@/domain/cases/transfer';
 import { refusalOf } from '@/domain/changes/refusal';
@@ -27,11 +27,11 @@ export class CaseDrag {
   transfer: Transfer | null = null;
   isRefused = false;
   readonly surface = new ListSurface();
-  /** Written on the UI thread, so that what is held follows the finger however busy JavaScript is. */
-  readonly finger = makeMutable<Point>({ x: 0, y: 0 });
   private destination: Destination | null = null;
 
   constructor(
+    /** Written on the UI thread, so that what is held follows the finger however busy JavaScript is. */
+    readonly finger: SharedValue<Point>,
     private readonly ledger: LedgerStore,
     private readonly haptics: Haptics,
   ) {
