@@ -30,11 +30,16 @@ export async function quit(app) {
   await app.stop();
 }
 
+/** renderRouter turns fake timers on. Clearing one of those with a real timer's function stalls Node's own. */
+function WithRealTimers({ children }) {
+  jest.useRealTimers();
+  return children;
+}
+
 /** The whole app, on whatever an earlier `launch` stored. */
 export function renderApp(initialUrl = '/') {
-  const rendered = renderRouter('./src/app', { initialUrl });
+  const rendered = renderRouter('./src/app', { initialUrl, wrapper: WithRealTimers });
   // The stores answer in their own time, as on a phone, and the tests wait for what shows.
-  jest.useRealTimers();
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return rendered;
 }
