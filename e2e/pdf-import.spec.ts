@@ -10,7 +10,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { expectAccessible } from './support/access';
-import { button, dateField, importFiles, storedImages } from './support/intake';
+import { button, dateField, importFiles, storedPageSizes } from './support/intake';
 import { expect, test } from './support/test';
 
 const pdfFile = (name, bytes) => ({ name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) });
@@ -100,5 +100,5 @@ test('a locked, damaged or overlong PDF gets a message that says so', async ({ p
   await expect(message).toContainText('long.pdf The PDF has over 100 pages');
   await button(page, 'OK').tap();
   await expect(page.getByText('No receipts yet')).toBeVisible();
-  expect(await storedImages(page)).toEqual([]);
+  expect(await storedPageSizes(page)).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { pointIn } from '../dev/finger';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
 import { draftOf, visitFile } from './support/drafts';
-import { button, importFiles, storedImages } from './support/intake';
+import { button, importFiles, storedPageSizes } from './support/intake';
 import { expect, test } from './support/test';
 
 const file = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
@@ -76,7 +76,7 @@ test('a batch goes on past bad files, is cropped and turned, and survives a relo
   await finger.swipe(await pointIn(button(page, 'Bottom right corner')), middle);
   await button(page, 'Skip cropping for all 3').tap();
   await expect(page.getByText('No text was found')).toBeVisible();
-  const cropped = (await storedImages(page)).find(({ width }) => width !== 400);
+  const cropped = (await storedPageSizes(page)).find(({ width }) => width !== 400);
   expect([cropped.width / 600, cropped.height / 400]).toEqual([
     expect.closeTo(0.5, 1),
     expect.closeTo(0.5, 1),
@@ -89,7 +89,7 @@ test('a batch goes on past bad files, is cropped and turned, and survives a relo
   await choose(page, 'Discard all 2');
   await button(page, 'Discard').tap();
   await expect(page.getByText('No receipts yet')).toBeVisible();
-  expect(await storedImages(page)).toEqual([]);
+  expect(await storedPageSizes(page)).toEqual([]);
 });
 
 test('a skipped page waits at home with what was typed, and a double tap saves one page', async ({
@@ -137,7 +137,7 @@ test('files can be dropped on the window, but not over 200 at once', async ({ pa
   await home.dispatchEvent('drop', { dataTransfer: await drag(201) });
   await expect(page.getByRole('dialog')).toContainText('You chose 201. Import up to 200 at a time.');
   await button(page, 'OK').tap();
-  expect(await storedImages(page)).toEqual([]);
+  expect(await storedPageSizes(page)).toEqual([]);
 
   const dataTransfer = await drag(2);
   await home.dispatchEvent('dragenter', { dataTransfer });

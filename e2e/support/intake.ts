@@ -1,3 +1,6 @@
+import sharp from 'sharp';
+
+import { storedFiles } from './storage';
 import { expect } from './test';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -27,17 +30,8 @@ export async function importAndSave(page, files, review = async (_index) => {}) 
 export const dateField = (page, label) => page.getByRole('button', { name: `${label},` });
 
 /** The size of each page in the app's storage, masked copies included and thumbnails not. */
-export function storedImages(page) {
-  return page.evaluate(async () => {
-    const folder = await (
-      await navigator.storage.getDirectory()
-    ).getDirectoryHandle('images', { create: true });
-    const sizes = [];
-    for await (const handle of folder.values()) {
-      if (handle.kind !== 'file' || handle.name.includes('small')) continue;
-      const { width, height } = await createImageBitmap(await handle.getFile());
-      sizes.push({ width, height });
-    }
-    return sizes;
-  });
+export async function storedPageSizes(page) {
+  const pages = Object.entries(await storedFiles(page)).filter(([path]) => /^images\/(?!.*small)/.test(path));
+  const images = await Promise.all(pages.map(([, bytes]) => sharp(bytes).metadata()));
+  return images.map(({ width, height }) => ({ width, height }));
 }

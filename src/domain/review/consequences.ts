@@ -1,5 +1,5 @@
 import { caseFor, casesOfSameDay } from '../changes/grouping';
-import { settleStay } from '../changes/interim-bills';
+import { isStayBill, settleStay } from '../changes/interim-bills';
 import { sumBy } from '../collections';
 import { visitOf } from '../model/case';
 import type { Document } from '../model/document';
@@ -42,7 +42,7 @@ export function consequencesOf(ledger: Ledger, paper: PaperSoFar): Consequences 
 }
 
 function newlyRepeated(ledger: Ledger, document: Document): number {
-  if (!document.marks.bill && !document.marks.alreadyPaid) return 0;
+  if (!isStayBill(document)) return 0;
   const repeatedIn = ({ documents }: Ledger): number =>
     sumBy(documents.values(), ({ parts }) =>
       sumBy(parts, (part) => ('reason' in part && part.reason === 'earlierReceipt' ? part.amount : 0)),

@@ -2,7 +2,7 @@ import { maxBy } from '../collections';
 import { isSameImage } from '../image-hash';
 import type { Document, PaperMarks } from '../model/document';
 import type { Ledger } from '../model/ledger';
-import { namesFit } from './patient';
+import { isWholeName, namesFit } from './patient';
 import type { PaperSoFar } from './typed-fields';
 
 export interface Duplicate {
@@ -34,11 +34,15 @@ function isSameReceipt(a: PaperSoFar, b: Document): boolean {
   if (a.patientPaid === 0 || b.patientPaid === 0 || matchDay(a, b) !== 'same') return false;
   const [amount, issuer, number] = [matchAmount(a, b), matchIssuer(a, b), matchMark(a, b, 'receiptNumber')];
   if (number !== 'unknown') return number === 'same' && (issuer === 'same' || amount === 'same');
+  return amount === 'same' && issuer !== 'different' && a.type === b.type && mayBeSamePatient(a, b);
+}
 
-  const printed = matchPatient(a, b);
-  const isSamePatient =
-    printed === 'unknown' ? (a.personId ?? b.personId) === b.personId : printed === 'same';
-  return amount === 'same' && issuer !== 'different' && a.type === b.type && isSamePatient;
+/** Siblings share a hidden name, so only a whole one outweighs the person chosen. */
+function mayBeSamePatient(a: PaperSoFar, b: Document): boolean {
+  if (matchPatient(a, b) === 'different') return false;
+  return (
+    (a.personId ?? b.personId) === b.personId || [a, b].every(({ marks }) => isWholeName(marks.patientName))
+  );
 }
 
 /** Each side gives its value as confirmed and as read, so that a corrected misreading still matches. */

@@ -21,29 +21,50 @@ export function continuationOf(
   reading: Reading | null,
 ): Continuation {
   if (isLaterPage !== null) return isLaterPage ? 'laterPage' : 'ownPaper';
-  const isSameFile = follows?.isSameFile;
+  const isSameFile = follows?.isSameFile ?? false;
   if (!reading || reading.legibility === 'noText') return isSameFile ? 'unsure' : 'ownPaper';
-  const { type, treatmentDate, patientPaid } = reading.fields;
-  if ([matchMark(first, reading, 'businessNumber'), matchPatient(first, reading)].includes('different'))
-    return 'ownPaper';
+  const { pageNumber = 0 } = reading.marks;
+  const issuedTo = [matchMark(first, reading, 'businessNumber'), matchPatient(first, reading)];
+  if (pageNumber === 1 || issuedTo.includes('different')) return 'ownPaper';
 
+  const { patientPaid, treatmentDate } = reading.fields;
   const number = matchMark(first, reading, 'receiptNumber');
-  const isOtherVisit = number === 'different' || !isDayOf(first, treatmentDate.value);
-  const hasOwnTotal = patientPaid.value !== null && patientPaid.doubt !== 'largestAmount';
-  if (hasOwnTotal) {
-    if (isOtherVisit || first.patientPaid === 0) return 'ownPaper';
-    const repeatsTotal = patientPaid.value === first.patientPaid;
-    if (isSameFile) return repeatsTotal && number === 'same' ? 'laterPage' : 'unsure';
-    // A photo that repeats the total is pointed out as a duplicate instead.
-    return number === 'same' && !repeatsTotal ? 'unsure' : 'ownPaper';
-  }
+  const signs = {
+    isBound: isSameFile || pageNumber > 1,
+    isNumbered: number === 'same' || pageNumber > 1,
+    isOtherVisit: number === 'different' || !isDayOf(first, treatmentDate.value),
+  };
+  const total = patientPaid.doubt === 'largestAmount' ? null : patientPaid.value;
+  return total === null ? withoutTotal(first, reading, signs) : withTotal(first, total, signs);
+}
 
-  const form = sure(type);
-  const standsAlone = form !== null && treatmentDate.value !== null;
-  if (standsAlone && (form !== first.type || (isOtherVisit && !isSameFile))) return 'ownPaper';
-  if (form === 'receipt' || (standsAlone && isOtherVisit)) return 'unsure';
-  if (isSameFile || (form === 'itemized' && first.type === 'itemized')) return 'laterPage';
-  return isOtherVisit || reading.legibility !== 'legible' ? 'ownPaper' : 'unsure';
+interface Signs {
+  /** It came in one file with the page before, or prints a page number past the first. */
+  isBound: boolean;
+  /** It has the first page's receipt number, or such a page number. */
+  isNumbered: boolean;
+  isOtherVisit: boolean;
+}
+
+function withTotal(
+  first: Document,
+  total: number,
+  { isBound, isNumbered, isOtherVisit }: Signs,
+): Continuation {
+  if (isOtherVisit || first.patientPaid === 0) return 'ownPaper';
+  const repeatsTotal = total === first.patientPaid;
+  if (isBound) return repeatsTotal && isNumbered ? 'laterPage' : 'unsure';
+  // A photo that repeats the total is pointed out as a duplicate instead.
+  return isNumbered && !repeatsTotal ? 'unsure' : 'ownPaper';
+}
+
+function withoutTotal(first: Document, reading: Reading, { isBound, isOtherVisit }: Signs): Continuation {
+  const { type, treatmentDate } = reading.fields;
+  const isOtherForm = (sure(type) ?? first.type) !== first.type && treatmentDate.value !== null;
+  if (isOtherForm || (isOtherVisit && !isBound)) return 'ownPaper';
+  // It may be a receipt whose total was not found.
+  if (isOtherVisit || type.value === 'receipt') return 'unsure';
+  return isBound || (type.value === 'itemized' && first.type === 'itemized') ? 'laterPage' : 'unsure';
 }
 
 /** A day that was not read speaks against nothing. */

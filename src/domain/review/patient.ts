@@ -6,6 +6,10 @@ const HIDDEN = /[*○]/;
 
 const plain = (name: string): string => name.normalize('NFKC').replace(/\s/g, '');
 
+export function isWholeName(printed: string | undefined): boolean {
+  return printed !== undefined && !HIDDEN.test(printed);
+}
+
 /** Whether two names can be one person's. A hidden syllable fits any. */
 export function namesFit(a: string, b: string): boolean {
   const [left, right] = [[...plain(a)], [...plain(b)]];
@@ -34,14 +38,14 @@ function whoFits(ledger: Ledger, printed: string): string[] {
   );
   const lastSavedUnder = new Map(saved.map(({ marks, personId }) => [marks.patientName ?? '', personId]));
 
-  if (!HIDDEN.test(printed)) {
+  if (isWholeName(printed)) {
     const remembered = lastSavedUnder.get(printed);
     return labelled.length !== 1 && remembered ? [remembered] : labelled;
   }
   // Siblings share a hidden name, so everyone whom it has fitted counts.
   return unique([
     ...labelled,
-    ...[...lastSavedUnder].flatMap(([name, id]) => (!HIDDEN.test(name) && namesFit(name, printed) ? id : [])),
+    ...[...lastSavedUnder].flatMap(([name, id]) => (isWholeName(name) && namesFit(name, printed) ? id : [])),
     ...saved.flatMap(({ marks, personId }) => (marks.patientName === printed ? personId : [])),
   ]);
 }
