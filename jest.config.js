@@ -41,6 +41,8 @@ function phone(os) {
 
 const pure = {
   displayName: 'pure',
+  // Looking up a global through Jest's sandbox makes loops over pixels many times slower.
+  sandboxInjectedGlobals: ['Math'],
   testMatch: PURE.map((folder) => `${folder}**/*.test.ts`),
   modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'],
   moduleNameMapper: alias,
