@@ -49,10 +49,13 @@ const SUPPORTING: Recipe[] = [
 const IN_FULL = ['$1-$2$3', '$1-$2$3', '$1-$2$3', '$1 - $2$3', '$1$2$3', '$1–$2$3'];
 const IN_PART = ['$1-$2******', '$1-$2******', '$1-*******', '$1-$2●●●●●●', '$1-$2'];
 
-function numbered(kinds: readonly PaperKind[], spellings: readonly string[]): Recipe {
+function numbered(kinds: readonly PaperKind[], spellings: readonly string[], drift = 0): Recipe {
   return (random) => [
     random.pick(kinds),
-    { idNumber: idNumber(random).replace(/(.{6})-(.)(.{6})/, random.pick(spellings)) },
+    {
+      idNumber: idNumber(random).replace(/(.{6})-(.)(.{6})/, random.pick(spellings)),
+      idNumberDrift: random.between(drift / 2, drift),
+    },
   ];
 }
 
@@ -64,6 +67,12 @@ const WITH_ID_NUMBER: Recipe[] = [
   numbered(['prescription'], [...IN_FULL, ...IN_PART]),
   // Here it stands in the cell of the chart number, with no label to give it away.
   numbered(['hospital', 'hospitalLandscape', 'itemized', 'itemized'], IN_FULL),
+  // Here it has drifted on to the cell's rule.
+  numbered(['prescription'], IN_FULL, 3.5),
+  (random) => [
+    random.pick(['paymentCertificate', 'prescription']),
+    { idNumber: [...idNumber(random)].join(' ') },
+  ],
 ];
 
 const ASSORTMENTS = { receipts: RECEIPTS, supporting: SUPPORTING, idNumbers: WITH_ID_NUMBER };

@@ -35,6 +35,8 @@ export interface Facts extends Extras {
   businessNumber: string;
   /** As printed. Unless told otherwise, only prescriptions and payment certificates have one. */
   idNumber: string | null;
+  /** In millimetres: how far down a printer has put it from its place on a ready-printed prescription. */
+  idNumberDrift?: number;
   typeface: TypefaceName;
 }
 

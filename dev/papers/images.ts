@@ -6,12 +6,13 @@ import { expose } from './image/expose';
 import { randomPose } from './image/pose';
 import { makePaper, type Paper, type PaperKind, type PaperOptions } from './paper';
 import { Random } from './random';
-import { cornersOf, placesOf } from './sheet';
+import { cornersOf, findText, placesOf } from './sheet';
 
 /** The rectangles are fractions of the image. */
 export interface PaperImage extends Size {
   jpeg: Buffer;
   idNumbers: Rect[];
+  idDigits: Rect[];
   codes: Rect[];
   patientNames: Rect[];
 }
@@ -41,10 +42,12 @@ function load({ data, width, height }: Bitmap): Sharp {
 
 function locate({ sheet, facts }: Paper, { width, height }: Size, toImage: (point: Point) => Point) {
   const carry = (rect: Rect) => toFractions(boundsOf(cornersOf(rect).map(toImage)), { width, height });
+  const numbers = facts.idNumber ? placesOf(sheet, facts.idNumber) : [];
   return {
     width,
     height,
-    idNumbers: facts.idNumber ? placesOf(sheet, facts.idNumber).map(carry) : [],
+    idNumbers: numbers.map(carry),
+    idDigits: findText({ ...sheet, marks: numbers }, /\d/g).map(carry),
     codes: sheet.marks.filter((mark) => mark.kind === 'code').map(carry),
     patientNames: placesOf(sheet, facts.patientName).map(carry),
   };

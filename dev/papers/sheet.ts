@@ -46,7 +46,7 @@ export function findText(sheet: Sheet, pattern: RegExp): TextMark[] {
   });
 }
 
-export function placesOf(sheet: Sheet, text: string): Rect[] {
+export function placesOf(sheet: Sheet, text: string): TextMark[] {
   return findText(sheet, new RegExp(text.replace(/[^\p{L}\d]/gu, '\\$&'), 'g'));
 }
 
@@ -54,4 +54,8 @@ export function contains(outer: Rect, inner: Rect): boolean {
   return cornersOf(inner).every(
     ({ x, y }) => x >= outer.x && y >= outer.y && x <= outer.x + outer.width && y <= outer.y + outer.height,
   );
+}
+
+export function overlaps(a: Rect, b: Rect): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }

@@ -1,4 +1,16 @@
-import { across, blank, down, emptyRows, framed, layers, left, square, table, text } from '../blocks';
+import {
+  across,
+  blank,
+  down,
+  emptyRows,
+  framed,
+  layers,
+  left,
+  shifted,
+  square,
+  table,
+  text,
+} from '../blocks';
 import type { Block } from '../blocks';
 import { personName, phoneNumber, type Facts } from '../facts';
 import type { Random } from '../random';
@@ -13,11 +25,12 @@ function parties(facts: Facts, random: Random): Block {
     `${facts.treatmentDate.replaceAll('-', '')}-${serial}`,
   ]);
   const place = random.pick([left, (cell: Block) => cell]);
+  const idNumber = framed(shifted(0, facts.idNumberDrift ?? 0, text(facts.idNumber ?? '')));
   const patient = table(
     [1, 2.2],
     [
       ['성      명', place(facts.patientName)],
-      [random.pick(['주민등록번호', '주민등록번호', '주민등록\n번호']), place(facts.idNumber ?? '')],
+      [random.pick(['주민등록번호', '주민등록번호', '주민등록\n번호']), place(idNumber)],
     ],
   );
   const clinic = table(
