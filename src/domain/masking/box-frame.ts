@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { Point } from '../geometry';
 import type { TextBox } from '../recognition';
 import type { Span } from './id-number-text';
@@ -8,18 +9,24 @@ export type Stretch = readonly [from: number, to: number];
 /** Margins in text heights. Rows lie close, and the one above an ID number holds the patient's name. */
 const END_MARGIN = 0.5;
 const SIDE_MARGIN = 0.25;
-/** How much narrower than estimated a font may set the text on either side of a span. */
-const NARROWEST_FONT = 0.88;
+/** A ready-printed label can be this much smaller than the number that was printed beside it. */
+const SMALLEST_NEIGHBOUR = 0.88;
 /** The smallest font size, as a share of its box's height. */
 const SMALLEST_EM = 0.8;
 
-function widthInEms(text: string): number {
-  let ems = 0;
-  for (const character of text) {
-    if (character > '\u2100') ems += 1;
-    else ems += /\w/.test(character) ? 0.58 : 0.35;
-  }
-  return ems;
+/** Widths in ems, beside a Hangul syllable's 1. */
+interface Font {
+  digit: number;
+  punctuation: number;
+}
+const PROPORTIONAL: Font = { digit: 0.64, punctuation: 0.35 };
+const FIXED: Font = { digit: 0.55, punctuation: 0.55 };
+
+function widthInEms(text: string, { digit, punctuation }: Font): number {
+  return sumBy(text, (character) => {
+    if (character > '\u2100' || character === '@') return 1;
+    return /[\w*]/.test(character) ? digit : punctuation;
+  });
 }
 
 /**
@@ -60,9 +67,15 @@ export class BoxFrame {
    * the gap between two cells, so this leaves out only the least room that the rest of the text needs.
    */
   stretchOf({ start, end }: Span): Stretch {
-    const evenEm = this.length / (widthInEms(this.text) || 1);
-    const em = NARROWEST_FONT * (/\s/.test(this.text) ? Math.min(evenEm, SMALLEST_EM * this.height) : evenEm);
-    return [em * widthInEms(this.text.slice(0, start)), this.length - em * widthInEms(this.text.slice(end))];
+    const { text, length } = this;
+    return [
+      this.leastWidthOf(text.slice(0, start), text.slice(start)),
+      length - this.leastWidthOf(text.slice(end), text.slice(0, end)),
+    ];
+  }
+
+  get digitWidth(): number {
+    return Math.min(this.height, (PROPORTIONAL.digit * this.length) / widthInEms(this.text, PROPORTIONAL));
   }
 
   /** The corners of a stretch on the page, with a margin. */
@@ -76,5 +89,13 @@ export class BoxFrame {
       this.toPage(along, -reach),
       this.toPage(along, reach),
     ]);
+  }
+
+  private leastWidthOf(part: string, rest: string): number {
+    const largestEm = /\s/.test(rest) ? SMALLEST_EM * this.height : Infinity;
+    const widthIn = (font: Font) =>
+      widthInEms(part, font) * Math.min(largestEm, this.length / (widthInEms(this.text, font) || 1));
+    // A name and the number in brackets after it share one font, and the name has to stay in sight.
+    return (part.endsWith('(') ? 1 : SMALLEST_NEIGHBOUR) * Math.min(widthIn(PROPORTIONAL), widthIn(FIXED));
   }
 }

@@ -44,15 +44,37 @@ test('all of an upright frame around sideways text is outlined', () => {
   expect(isOutlined(find(frame), frame)).toBe(true);
 });
 
+test.each([
+  ['its first digit', box('00101-1234567', 112, 100)],
+  ['its second half', box('900101-', 100, 100)],
+  ['its last digits', box('900101-1234', 100, 100)],
+])('a number is wholly outlined where no box holds %s', (_, read) => {
+  expect(isOutlined(find(read), box('900101-1234567', 100, 100))).toBe(true);
+});
+
 describe('a label whose number was not read', () => {
-  test.each(['주민등록번호', '주 민 등 록 번 호', '주민동록번호', '주민번호:', '외국인등록번호'])(
-    '%s has the cell beside it outlined',
-    (label) => {
-      const found = find(box(label, 100, 100, 120));
-      expect(found.regions.map(({ kind }) => kind)).toEqual(['cell']);
-      expect(isOutlined(found, box('900101-1234567', 260, 100))).toBe(true);
-    },
-  );
+  test.each([
+    '주민등록번호',
+    '주 민 등 록 번 호',
+    '주민동록번호',
+    '주민흥록변호',
+    '수민등록번호',
+    '주민번호:',
+    '외국인등록번호',
+  ])('%s has the cell beside it outlined', (label) => {
+    const found = find(box(label, 100, 100, 120));
+    expect(found.regions.map(({ kind }) => kind)).toEqual(['cell']);
+    expect(isOutlined(found, box('900101-1234567', 260, 100))).toBe(true);
+  });
+
+  test.each([
+    ['주민등록', '번호'],
+    ['주민', '등록번호'],
+  ])('%s over %s has the cell between their lines outlined', (first, second) => {
+    const found = find(box(first, 100, 100, 80), box(second, 100, 128, 80));
+    expect(found.regions).toHaveLength(1);
+    expect(isOutlined(found, box('900101-1234567', 220, 114))).toBe(true);
+  });
 
   test('loses the digits in that cell, and no others', () => {
     const scraps = box('9Ø01 니2345', 260, 100, 170);
@@ -75,6 +97,10 @@ describe('a label whose number was not read', () => {
 
   test.each([
     '환자등록번호',
+    '김민주 등록번호',
+    '이영민 등록번호',
+    '주문번호',
+    '주소 전화번호',
     '외래 사업자등록번호',
     '주민등록번호를 적지 않습니다',
     '주민등록번호 또는 전화번호',

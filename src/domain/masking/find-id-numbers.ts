@@ -5,8 +5,8 @@ import type { IdRegion } from '../model/page';
 import type { RecognizedPage } from '../recognition';
 import { BoxFrame } from './box-frame';
 import { findUnreadCells } from './id-label-cells';
-import { findIdNumberSpans, starDigits } from './id-number-text';
-import { joinIntoRuns, outlineOf, piecesOf, textOf, type Piece, type Run } from './text-runs';
+import { countUnread, findIdNumberSpans, starDigits } from './id-number-text';
+import { joinIntoRuns, piecesOf, textIn, textOf, type Piece, type Run } from './text-runs';
 
 export interface IdFindings {
   /** From the top of the image down. */
@@ -41,13 +41,36 @@ function pairHalves(frames: readonly BoxFrame[]): Run[] {
     .flatMap((first) => seconds.filter((second) => follows(first, second)).map((second) => [first, second]));
 }
 
+function findNumbers(runs: readonly Run[], today: IsoDate): Piece[][] {
+  const framesOf = (numbers: Piece[][]) => new Set(numbers.flat().map((piece) => piece.frame));
+  const inLine = numbersIn(runs, today);
+  const withTail = inLine.filter((pieces) => !ENDS_IN_FIRST_HALF.test(textIn(pieces)));
+  const taken = framesOf(withTail);
+  const paired = numbersIn(pairHalves(runs.flat().filter((frame) => !taken.has(frame))), today);
+  const joined = framesOf(paired);
+  return [...inLine.filter((pieces) => !pieces.every(({ frame }) => joined.has(frame))), ...paired];
+}
+
+/** A number's pieces, and the room that its unread symbols take beside them. */
+function outlineNumber(pieces: readonly Piece[]): Point[] {
+  const { before, after, stars } = countUnread(textIn(pieces));
+  return pieces.flatMap((piece, index) => {
+    const { frame } = piece;
+    // Symbols that were dropped from a box's text make all before them seem to lie further along.
+    const shift = piece.start > 0 ? (after + stars) / 2 : 0;
+    const [from, to] = frame.stretchOf(piece);
+    return frame.outline([
+      from - (index === 0 ? before + shift : 0) * frame.digitWidth,
+      to + (index === pieces.length - 1 ? after : 0) * frame.digitWidth,
+    ]);
+  });
+}
+
 /** Finds resident registration numbers, however the recognizer cut or ordered its boxes. */
 export function findIdNumbers(page: RecognizedPage, today: IsoDate): IdFindings {
   const frames = page.boxes.map((box) => new BoxFrame(box));
   const runs = joinIntoRuns(frames);
-  const inLine = numbersIn(runs, today);
-  const taken = new Set(inLine.flat().map((piece) => piece.frame));
-  const numbers = [...inLine, ...numbersIn(pairHalves(frames.filter((frame) => !taken.has(frame))), today)];
+  const numbers = findNumbers(runs, today);
   const cells = findUnreadCells(runs, numbers.flat());
 
   const region = (kind: IdRegion['kind'], outline: readonly Point[]): IdRegion => ({
@@ -56,7 +79,7 @@ export function findIdNumbers(page: RecognizedPage, today: IsoDate): IdFindings 
     dismissed: false,
   });
   const regions = [
-    ...numbers.map((pieces) => region('number', outlineOf(pieces))),
+    ...numbers.map((pieces) => region('number', outlineNumber(pieces))),
     ...cells.map((cell) => region('cell', cell.outline)),
   ];
   const secrets = groupBy([...numbers, ...cells.map((cell) => cell.scraps)].flat(), (piece) => piece.frame);

@@ -1,7 +1,8 @@
 import type { Point } from '../geometry';
 import type { BoxFrame } from './box-frame';
-import { countDigits } from './id-number-text';
-import { outlineOf, piecesOf, textOf, type Piece, type Run } from './text-runs';
+import { findIdLabels, type Label } from './id-labels';
+import { countDigits } from './id-symbols';
+import { outlineOf, textIn, type Piece, type Run } from './text-runs';
 
 /** Where a label promises a number that was not read, with the scraps that were read there. */
 export interface LabelledCell {
@@ -9,38 +10,17 @@ export interface LabelledCell {
   scraps: Piece[];
 }
 
-const FULL_LABEL = [...'주민등록번호']; // resident registration number
-const SPELLINGS = [
-  // Any one syllable may be misread. That still leaves out 환자등록번호, the patient's chart number.
-  ...FULL_LABEL.map((_, misread) =>
-    FULL_LABEL.map((syllable, at) => (at === misread ? '[^\\s\\d]?' : syllable)),
-  ),
-  [...'주민번호'], // its short form
-  [...'외국인등록번호'], // a foreign resident's number
-];
-const LABEL = new RegExp(SPELLINGS.map((syllables) => syllables.join('\\s{0,3}')).join('|'), 'g');
-/** A particle, a comma, "and" or "or" after the word makes it part of a sentence in the small print. */
-const SENTENCE_GOES_ON = /^([를는가와의나로,]|\s?(및|또는|등을|등의))/;
-
 /** In heights of the label: how far its value can start from it, and how long a number is. */
 const REACH_BESIDE = 12;
 const REACH_BELOW = 3;
 const NUMBER_LENGTH = 9;
+const HALF_LABEL = 3;
+const HALF_CELL = 0.75;
 const MAX_STEP = 0.9;
 /** The direction of a short label is known only this well, as a slope. */
 const SLOPE_ERROR = 0.03;
 /** Fewer digits than this under a label are another row's, such as the diagnosis code. */
 const MIN_DIGITS_BELOW = 7;
-
-/** The last piece of each label: what its value is placed by. */
-function findLabelEnds(run: Run): Piece[] {
-  const text = textOf(run);
-  if (!/[주민외]/.test(text)) return [];
-  return [...text.matchAll(LABEL)].flatMap(({ 0: label, index }) => {
-    const end = index + label.length;
-    return SENTENCE_GOES_ON.test(text.slice(end)) ? [] : piecesOf(run, { start: index, end }).slice(-1);
-  });
-}
 
 /** Where a piece lies from the end of a label, in heights of the label. */
 function placeFrom(label: Piece, piece: Piece): { from: number; to: number; down: number } {
@@ -59,15 +39,15 @@ function endOf({ frame, end }: Piece): number {
   return end === frame.text.length ? frame.length : frame.stretchOf({ start: end, end })[0];
 }
 
-function isBeside(label: Piece, piece: Piece, reach: number): boolean {
+function isBeside(label: Label, piece: Piece, reach: number): boolean {
   if (piece.frame === label.frame && piece.end <= label.end) return false;
   const { from, to, down } = placeFrom(label, piece);
-  return to > 0 && from <= reach && Math.abs(down) <= MAX_STEP + SLOPE_ERROR * from;
+  return to > 0 && from <= reach && Math.abs(down - label.drop) <= MAX_STEP + SLOPE_ERROR * from;
 }
 
 function isBelow(label: Piece, piece: Piece): boolean {
   const { from, to, down } = placeFrom(label, piece);
-  return down > MAX_STEP && down <= REACH_BELOW && from < 0 && to > -FULL_LABEL.length / 2;
+  return down > MAX_STEP && down <= REACH_BELOW && from < 0 && to > -HALF_LABEL;
 }
 
 function wordsWithDigits(frame: BoxFrame): Piece[] {
@@ -77,29 +57,35 @@ function wordsWithDigits(frame: BoxFrame): Piece[] {
     .map(({ 0: word, index }) => ({ frame, start: index, end: index + word.length }));
 }
 
-function cellsOf(label: Piece, words: readonly Piece[]): LabelledCell[] {
+function cellsOf(label: Label, words: readonly Piece[]): LabelledCell[] {
   const { frame } = label;
   const starts = words
     .filter((word) => isBeside(label, word, REACH_BESIDE))
     .map((word) => placeFrom(label, word).from);
   const length = starts.length > 0 ? Math.min(...starts) + NUMBER_LENGTH : REACH_BESIDE;
   const scraps = words.filter((word) => isBeside(label, word, length));
-  const outline = frame.outline([endOf(label), endOf(label) + length * frame.height]);
+  const outline = [0, length].flatMap((along) =>
+    [-1, 1].map((side) =>
+      frame.toPage(
+        endOf(label) + along * frame.height,
+        (label.drop + side * (HALF_CELL + (SLOPE_ERROR * along) / 2)) * frame.height,
+      ),
+    ),
+  );
   const beside = { outline: [...outline, ...outlineOf(scraps)], scraps };
 
   // With no digit beside it, the label may head a column.
   const below = scraps.length > 0 ? [] : words.filter((word) => isBelow(label, word));
-  const digitsBelow = below.map(({ frame: { text }, start, end }) => text.slice(start, end)).join('');
-  return countDigits(digitsBelow) >= MIN_DIGITS_BELOW
+  return countDigits(textIn(below)) >= MIN_DIGITS_BELOW
     ? [beside, { outline: outlineOf(below), scraps: below }]
     : [beside];
 }
 
 /** The cells of the ID labels that have none of the numbers beside or below them. */
 export function findUnreadCells(runs: readonly Run[], numbers: readonly Piece[]): LabelledCell[] {
-  const unanswered = runs
-    .flatMap(findLabelEnds)
-    .filter((label) => !numbers.some((piece) => isBeside(label, piece, Infinity) || isBelow(label, piece)));
+  const unanswered = findIdLabels(runs).filter(
+    (label) => !numbers.some((piece) => isBeside(label, piece, Infinity) || isBelow(label, piece)),
+  );
   if (unanswered.length === 0) return [];
   const words = runs.flat().flatMap(wordsWithDigits);
   return unanswered.flatMap((label) => cellsOf(label, words));

@@ -25,6 +25,14 @@ test.each([
   ['907101-1234567', '******-*******'],
   ['900101-12367', '******-*****'],
   ['1900101-12345671', '*******-********'],
+  ['900101-1그34567', '******-*그*****'],
+  ['210305-3그34567', '******-*그*****'],
+  ['9001이-1234567', '****이-*******'],
+  ['00101-1...', '*****-*...'],
+  ['900101-ㅠㅠㅠ', '******-ㅠㅠㅠ'],
+  ['900101는1234567', '******는*******'],
+  ['900101123****', '*************'],
+  ['200305-4123456', '******-*******'],
   ['12 900101-1234567 3', '12 ******-******* 3'],
 ])('redacts %j', (text, redacted) => {
   expect(redactIdNumbers(text, TODAY)).toBe(redacted);
@@ -32,6 +40,11 @@ test.each([
 
 test.each([
   '250310-123456',
+  '202503-1234567',
+  '250310-',
+  '110310-0012',
+  '2025.03.10-1234567',
+  '02-1234567',
   '20250310-1234',
   '20250310-1234567',
   '940915******1234',
@@ -59,5 +72,18 @@ test('no digit of any number is left, whatever words surround it', () => {
       expect(redactIdNumbers(before + number + after, TODAY)).not.toMatch(/\d/);
     }),
     { seed: 1, numRuns: 500 },
+  );
+});
+
+test("one character lost, added or misread anywhere leaves no digit of an adult's number", () => {
+  const birth = fc.date({ min: new Date('1930-01-01'), max: new Date('1999-12-31'), noInvalidDate: true });
+  const slip = fc.record({ at: fc.nat(13), lost: fc.nat(1), added: fc.constantFrom('', ...'그?(A/.:% ') });
+  fc.assert(
+    fc.property(birth, fc.stringMatching(/^[12]\d{6}$/), slip, (day, tail, { at, lost, added }) => {
+      const number = `${day.toISOString().slice(2, 10).replace(/-/g, '')}-${tail}`;
+      const misread = number.slice(0, at) + added + number.slice(at + lost);
+      expect(redactIdNumbers(`김하늘 ${misread} 외래`, TODAY)).toMatch(/^김하늘 \D+ 외래$/);
+    }),
+    { seed: 1, numRuns: 2000 },
   );
 });

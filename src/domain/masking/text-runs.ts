@@ -20,6 +20,10 @@ export function textOf(run: Run): string {
   return run.map((frame) => frame.text).join(' ');
 }
 
+export function textIn(pieces: readonly Piece[]): string {
+  return pieces.map(({ frame, start, end }) => frame.text.slice(start, end)).join('');
+}
+
 /** Each box's share of a span of the run's text. */
 export function piecesOf(run: Run, span: Span): Piece[] {
   const pieces: Piece[] = [];
