@@ -1,6 +1,7 @@
 import { planYearOf } from '../claims/plan-year';
 import { workOut, type WorkedCase } from '../claims/work-out';
 import { localDay, type IsoDate } from '../dates';
+import { redactIdNumbers } from '../masking/id-number-text';
 import type { Case } from '../model/case';
 import type { Document } from '../model/document';
 import type { Ledger } from '../model/ledger';
@@ -73,8 +74,8 @@ const LONGEST_NAME = 12;
 
 /** Such as `의료비청구_홍길동_2025-03-10_2025-04-02_1of2.pdf`. It names no patient and no institution. */
 export function fileNameOf(claim: Claim, title: string): string {
-  const { claimant, part } = claim;
-  const name = [...claimant.name].slice(0, LONGEST_NAME).join('').trim();
+  const { claimant, madeOn, part } = claim;
+  const name = [...redactIdNumbers(claimant.name, madeOn)].slice(0, LONGEST_NAME).join('').trim();
   const words = [title, name, ...periodOf(claim), part && `${part.number}of${part.of}`];
   return `${words.filter(Boolean).join('_').replace(/\s+/g, '-')}.pdf`;
 }

@@ -10,6 +10,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import type { PressHandler } from '@/ui/touchable';
 
+import { useIsSettled } from '../capture/use-is-settled';
 import { useNames } from '../cases/use-names';
 import { PageViewer } from '../page/page-viewer';
 import { useApp } from '../shell/use-app';
@@ -45,7 +46,7 @@ export const LookSheet = observer(function LookSheet({
 
   const footer = (
     <>
-      <Button label={text.noneInSight} onPress={confirm} />
+      <ConfirmButton key={document.id} onPress={confirm} />
       <Button kind="secondary" label={text.mask} onPress={() => onMask(document.id)} />
     </>
   );
@@ -59,10 +60,16 @@ export const LookSheet = observer(function LookSheet({
           {wasRead ? text.notFound : text.unread}
         </Text>
       </Stack>
-      <PageStage share={0.5}>
+      <PageStage share={0.44}>
         <PageViewer key={document.id} image={image} label={names.ofDocument(document)} />
       </PageStage>
       {onExportAnyway && <Button small kind="plain" label={text.exportAnyway} onPress={onExportAnyway} />}
     </Sheet>
   );
 });
+
+function ConfirmButton({ onPress }: { onPress: PressHandler }): ReactNode {
+  return (
+    <Button label={useText(exportWarningText).noneInSight} disabled={!useIsSettled()} onPress={onPress} />
+  );
+}

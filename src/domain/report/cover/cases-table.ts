@@ -33,7 +33,7 @@ export function casesTable(cases: readonly ClaimCase[], firstPage: number, words
       ...names,
       { lines: institutionsOf(each.documents) },
       ...figures.of([each]),
-      cell(pages, 'centred'),
+      cell(pages, 'amount'),
     ]);
     const lines = remarksOn(each, words);
     if (lines.length === 0) return row;
@@ -69,7 +69,7 @@ export function casesTable(cases: readonly ClaimCase[], firstPage: number, words
       ...headings.map((text) => cell(text, 'label centred')),
       cell(words.column.institutions, 'label left'),
       ...figures.head,
-      cell(words.pagesColumn, 'label centred'),
+      cell(words.pagesColumn, 'label amount'),
     ]),
     // The total never stands alone on a page.
     rows: [...rows.slice(0, -1), together([...rows.slice(-1), totalRow(words.total, cases, 'total')])],

@@ -14,7 +14,7 @@ const ROOM = PAGE.height - PAGE.top - PAGE.foot;
  * has let one run over: every page number depends on it.
  */
 export function coverPages(claim: Claim, words: CoverWords, sheets?: number): string[] {
-  // Page numbers take no height, so any will do to count the pages.
+  // Page numbers never wrap, so any will do to count the pages.
   const coverLength = sheets ?? layOut(claim, words, 1).length;
   const pageCount = coverLength + pagesOf(claim).length;
   return layOut(claim, words, coverLength).map(

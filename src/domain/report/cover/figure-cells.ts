@@ -11,8 +11,6 @@ export interface FigureCells {
   of(cases: readonly ClaimCase[]): Cell[];
 }
 
-const GAP = 4;
-
 export function figureCells(all: readonly ClaimCase[], words: CoverWords): FigureCells {
   const { figure } = words;
   const sumOf = (cases: readonly ClaimCase[]): Totals => totalsOf(cases.map((each) => each.figures));
@@ -27,8 +25,8 @@ export function figureCells(all: readonly ClaimCase[], words: CoverWords): Figur
     { heading: figure.claim, amountOf: ({ claim }) => claim, look: 'strong amount' },
   ];
   return {
-    widths: columns.map(
-      ({ heading, amountOf }) => Math.max(columnFor(heading), columnFor(groupDigits(amountOf(total)))) + GAP,
+    widths: columns.map(({ heading, amountOf }) =>
+      Math.max(columnFor(heading), columnFor(groupDigits(amountOf(total)))),
     ),
     head: columns.map(({ heading }) => cell(heading, 'label amount')),
     of: (cases) =>

@@ -5,7 +5,7 @@ import { cell, TABLE, tableRow, type Block, type LongTable } from './table';
 import type { CoverWords } from './words';
 
 /** As wide as the last column of the cases, so that the figures of the two tables line up. */
-export const LAST_COLUMN = 54;
+export const LAST_COLUMN = 60;
 
 /** Each patient's totals. */
 export function peopleTable(cases: readonly ClaimCase[], words: CoverWords): LongTable {
@@ -13,7 +13,7 @@ export function peopleTable(cases: readonly ClaimCase[], words: CoverWords): Lon
   const fixed = [...figures.widths, LAST_COLUMN];
   const widths = [TABLE.width - sumBy(fixed, (width) => width), ...fixed];
   const row = (label: string, counted: readonly ClaimCase[], look?: string): Block =>
-    tableRow(widths, [cell(label), ...figures.of(counted), cell(String(counted.length), 'centred')], look);
+    tableRow(widths, [cell(label), ...figures.of(counted), cell(String(counted.length), 'amount')], look);
 
   const byPerson = sortBy(
     groupBy(cases, (each) => each.person),
@@ -26,7 +26,7 @@ export function peopleTable(cases: readonly ClaimCase[], words: CoverWords): Lon
     head: tableRow(widths, [
       cell(words.column.patient, 'label left'),
       ...figures.head,
-      cell(words.countColumn, 'label centred'),
+      cell(words.countColumn, 'label amount'),
     ]),
     rows: rows.length > 1 ? [...rows, row(words.total, cases, 'total')] : rows,
   };

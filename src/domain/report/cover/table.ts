@@ -15,6 +15,7 @@ export interface Block {
 
 export interface Cell {
   lines: readonly string[];
+  /** An amount is set to the right, and never wraps. */
   look?: `${'label ' | 'strong ' | ''}${'left' | 'centred' | 'amount'}` | 'remark';
   span?: number;
 }
@@ -35,7 +36,7 @@ export function cell(text: string, look?: Cell['look'], span?: number): Cell {
 function emsOf(character: string): number {
   if (/[ .,:;'!|()fijlrt-]/.test(character)) return 0.42;
   if (/[\da-ln-vx-z]/.test(character)) return 0.65;
-  return /[ -~가-힣–]/.test(character) ? 1 : 1.4;
+  return /[ -~가-힣]/.test(character) ? 1 : 1.4;
 }
 
 /** How wide a column has to be for a text to stay on one line. */
@@ -58,7 +59,7 @@ export function tableRow(widths: readonly number[], cells: readonly Cell[], look
     const width = sumBy(widths.slice(column, (column += span)), (each) => each) - 2 * TABLE.paddingX;
     tallest = Math.max(
       tallest,
-      sumBy(lines, (line) => linesIn(line, width)),
+      sumBy(lines, (line) => (cellLook.endsWith('amount') ? 1 : linesIn(line, width))),
     );
     const content = lines.map((line) => `<p>${printable(line)}</p>`);
     return `<td class="${cellLook}" colspan="${span}">${content.join('')}</td>`;
