@@ -14,8 +14,14 @@ export type StartProblem = (typeof KNOWN_PROBLEMS)[number] | 'openElsewhere' | '
 
 type Outcome = { app: App } | { problem: StartProblem };
 
-/** One try at starting the app. Its notice says how the work before it went. */
-export type Launch = Outcome & { id: number; notice?: Explanation };
+/** How the work before a start went. */
+interface Aftermath {
+  notice?: Explanation;
+  hasNewData?: boolean;
+}
+
+/** One try at starting the app. */
+type Launch = Outcome & Aftermath & { id: number };
 
 /** What the user is told after work on the stored data. Cancelled work needs no word. */
 interface Endings {
@@ -41,15 +47,15 @@ export class Launcher {
 
   /** Stops the app, does work that needs the stored data to itself, and starts on whatever is then stored. */
   whileStopped(work: () => Promise<void>, { done, failed, storageFull = failed }: Endings): Promise<void> {
-    const explain = (error: unknown): Explanation | undefined => {
-      if (isFailure(error, 'cancelled')) return undefined;
-      return isFailure(error, 'storageFull') ? storageFull : failed;
+    const explain = (error: unknown): Aftermath => {
+      if (isFailure(error, 'cancelled')) return {};
+      return { notice: isFailure(error, 'storageFull') ? storageFull : failed };
     };
     return this.inTurn(async () => {
-      const notice = await this.stopRunning()
+      const aftermath = await this.stopRunning()
         .then(work)
-        .then(() => done, explain);
-      this.show(await this.tryToStart(), notice);
+        .then(() => ({ notice: done, hasNewData: true }), explain);
+      this.show(await this.tryToStart(), aftermath);
       this.askForReminders();
     });
   }
@@ -86,7 +92,7 @@ export class Launcher {
     await running?.stop();
   }
 
-  private show(outcome: Outcome, notice?: Explanation): void {
-    runInAction(() => (this.launch = { ...outcome, notice, id: (this.launch?.id ?? 0) + 1 }));
+  private show(outcome: Outcome, aftermath?: Aftermath): void {
+    runInAction(() => (this.launch = { ...outcome, ...aftermath, id: (this.launch?.id ?? 0) + 1 }));
   }
 }

@@ -8,6 +8,7 @@ import { AppGate } from './app-gate';
 import { AppWindow } from './app-window';
 import { UndoBar } from './undo-bar';
 import { useApp } from './use-app';
+import { useLauncher } from './use-launcher';
 
 export function RootLayout(): ReactNode {
   return (
@@ -23,6 +24,11 @@ export function RootLayout(): ReactNode {
 
 function Screens(): ReactNode {
   const { notifications, pdf } = useApp().platform;
+  const hasNewData = useLauncher().launch?.hasNewData;
+  useEffect(() => {
+    // The router outlives a restart, and its screens may be of cases that are gone.
+    if (hasNewData) router.dismissTo('/');
+  }, [hasNewData]);
   useEffect(() => notifications.onTap((route) => router.push(route)), [notifications]);
   return (
     <>
