@@ -96,6 +96,10 @@ describe('legibility', () => {
     expect(read(RECUTS['at half the size'](smudged)).legibility).toBe('tooSmall');
   });
 
+  it('has no complaint about a sharp page of another kind', () => {
+    expect(read('오늘의 장보기\n두부 | 2,900\n사과 | 8,000').legibility).toBe('legible');
+  });
+
   it('has no complaint about a small photo that was read without doubt', () => {
     expect(read(RECUTS['at half the size'](typedPage(hospitalReceipt()))).legibility).toBe('legible');
   });

@@ -81,6 +81,11 @@ describe('a name that is one stroke from a common word', () => {
   });
 });
 
+it('takes an unclear and rare syllable for the usual one that it resembles', () => {
+  const page = unsureOf('솔헤음의원', hospitalReceipt({ issuer: '상호 | 솔헤음의원' }));
+  expect(nameOf(page)).toMatchObject({ value: '솔혜음의원', doubt: 'hardToRead' });
+});
+
 it('takes a clear copy of a name that is smudged at its label', () => {
   const table = hospitalReceipt({ issuer: '상호 | 솔대음병원', foot: '솔내음병원' });
   expect(nameOf(unsureOf('솔대음병원', table)).value).toBe('솔내음병원');

@@ -3,7 +3,7 @@ import type { InstitutionKind } from '../../model/document';
 import { linesApart } from '../layout/spot';
 import { endsLikeName, isPharmacyName } from '../names/endings';
 import { findNames, type Name } from '../names/find-names';
-import { looksMisread, unconfirmedPart, withCommonWords } from '../names/spelling';
+import { looksMisread, respelt, unconfirmedPart } from '../names/spelling';
 import { withLatinInitial } from '../names/tidy';
 import type { Doubt, FieldReading } from '../reading';
 import type { Sheet } from '../sheet';
@@ -30,13 +30,14 @@ export function readName(sheet: Sheet, form: Form): Verdict<string> {
   const unconfirmed = unconfirmedPart(best.value, textAround(sheet, best));
   if (copiesOf(best, names) > 0 || unconfirmed.trim() === '') return verdict;
 
-  const guess = { ...best, value: withLatinInitial(withCommonWords(best.value, unconfirmed)) };
-  if (!isClear(best) || looksMisread(unconfirmed)) return { ...verdict, chosen: guess, doubt: 'hardToRead' };
+  const guess = { ...best, value: withLatinInitial(respelt(best.value, unconfirmed)) };
+  if (!isClear(best)) return { ...verdict, chosen: guess, doubt: 'hardToRead' };
   // Where the recognizer does not say how sure it is, its slips on the labels show how far to trust it.
   const isTrusted = sheet.hasConfidence
     ? sheet.quality !== 'poor'
     : sheet.quality === 'clean' && guess.value === best.value;
-  return { chosen: best, doubt: isTrusted ? verdict.doubt : 'hardToRead', others: [guess, ...ranked] };
+  const doubt = isTrusted && !looksMisread(unconfirmed) ? verdict.doubt : 'hardToRead';
+  return { chosen: best, doubt, others: [guess, ...ranked] };
 }
 
 function scoreOf(name: Name, all: readonly Name[]): number {

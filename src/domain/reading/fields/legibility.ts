@@ -3,6 +3,8 @@ import type { Sheet } from '../sheet';
 
 /** In pixels. Below this the strokes of a syllable run together. */
 const SMALLEST_LEGIBLE_TEXT = 16;
+const MOSTLY = 2 / 3;
+const FEW_BOXES = 5;
 
 /** A photo is worth retaking when it is the likely reason that fields are in doubt. */
 export function judgeLegibility(sheet: Sheet, fields: FieldReadings): Legibility {
@@ -10,5 +12,16 @@ export function judgeLegibility(sheet: Sheet, fields: FieldReadings): Legibility
   const { type, institutionName, treatmentDate, patientPaid } = fields;
   const doubts = [type, institutionName, treatmentDate, patientPaid].filter((field) => field.doubt).length;
   if (sheet.textHeight < SMALLEST_LEGIBLE_TEXT && doubts > 0) return 'tooSmall';
-  return sheet.quality === 'poor' && doubts > 1 ? 'blurred' : 'legible';
+  return sheet.quality === 'poor' && doubts > 1 && isGarbled(sheet) ? 'blurred' : 'legible';
+}
+
+/** A page with no known labels may just be another kind of paper. */
+function isGarbled({ labels, rows }: Sheet): boolean {
+  const pieces = rows.flatMap((row) => row.pieces);
+  const doubtful = pieces.filter((piece) => piece.isDoubtful);
+  return (
+    labels.some((label) => !label.isExact) ||
+    pieces.length < FEW_BOXES ||
+    doubtful.length > MOSTLY * pieces.length
+  );
 }

@@ -76,11 +76,9 @@ function fromDayOfPrinting(
   return trace ? asVisit(trace, visit) : { doubt: null };
 }
 
-/** Nothing is paid or printed before the visit. */
+/** It is one digit off the visit, and either unclear or before it, when nothing is paid or printed. */
 function isMisreadVisit({ value, isDoubtful }: PaperDate, visit: PaperDate): boolean {
-  return value < visit.value
-    ? differsByOneDigit(value, visit.value)
-    : isDoubtful && mayBeMisreadAs(visit.value, value);
+  return (isDoubtful || value < visit.value) && differsByOneDigit(value, visit.value);
 }
 
 function asVisit(spot: Spot, visit: PaperDate): Choice {

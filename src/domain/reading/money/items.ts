@@ -41,9 +41,11 @@ export function readItems(sheet: Sheet, grid: Grid, headings: readonly Heading[]
   }));
 }
 
-/** The totals show that an uninsured amount was not read, and it may belong to any row. */
-export function hasLostItem(grid: Grid): boolean {
-  return grid.addsUp && shortfallOf(grid, 'uninsured') >= ROUND_PRICE;
+/** The totals show that an uninsured amount was not read, and it may be one of the headings'. */
+export function hasLostItem(grid: Grid, headings: readonly Heading[]): boolean {
+  // Every form has a row for rooms, but only a stay fills it.
+  const canBeCharged = headings.some(({ part }) => part.category !== 'upgradedRoom' || part.roomDays > 1);
+  return canBeCharged && grid.addsUp && shortfallOf(grid, 'uninsured') >= ROUND_PRICE;
 }
 
 function shortfallOf({ items, totals }: Grid, column: 'copayment' | 'uninsured'): number {

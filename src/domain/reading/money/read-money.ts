@@ -46,8 +46,7 @@ export function readMoney(
   const sure = items.filter((item) => item.isSure).map((item) => item.part);
   const proposed = sumBy([...sure, ...notPaid], (part) => part.amount) <= total.value ? sure : [];
   // An item or a discount that is seen but left out would be claimed in full, so the user has to look.
-  const isWhole =
-    isExplained && proposed.length === items.length && !(headings.length > 0 && hasLostItem(grid));
+  const isWhole = isExplained && proposed.length === items.length && !hasLostItem(grid, headings);
   const doubt = patientPaid.doubt ?? (isWhole ? null : 'sumsDisagree');
   return { patientPaid: { ...patientPaid, doubt }, alreadyPaid, parts: [...proposed, ...notPaid] };
 }

@@ -1,3 +1,4 @@
+import { maxBy } from '../../collections';
 import { alignWord, LETTER_COST, LOOK_ALIKE_COST, syllablesOf } from '../text/hangul';
 import { COMMON_WORDS, KINDS, SPECIALTIES, USUAL_SYLLABLES } from './words';
 
@@ -37,9 +38,11 @@ export function looksMisread(unconfirmed: string): boolean {
   return ODDITY.test(unconfirmed);
 }
 
-/** The name with a common word for unconfirmed syllables that are nearly that word. It is a guess. */
-export function withCommonWords(name: string, unconfirmed: string): string {
-  let guess = name;
+/** A guess at the name: unconfirmed syllables give way to the common words and syllables that they nearly are. */
+export function respelt(name: string, unconfirmed: string): string {
+  let guess = name.replace(/[가-힣]/g, (read, at: number) =>
+    looksMisread(unconfirmed.charAt(at)) ? usualLookAlike(read) : read,
+  );
   for (let at = 0; at < name.length; at++) {
     const word = COMMON_WORDS.find((each) => isNearly(each, unconfirmed.slice(at, at + each.length)));
     if (!word) continue;
@@ -47,6 +50,12 @@ export function withCommonWords(name: string, unconfirmed: string): string {
     at += word.length - 1;
   }
   return guess;
+}
+
+function usualLookAlike(read: string): string {
+  const alike = USUAL_SYLLABLES.split('').filter((usual) => alignWord(usual, read, 0, LOOK_ALIKE_COST));
+  // Vowels are the likeliest slip, and syllables that differ only in theirs lie close in Unicode.
+  return maxBy(alike, (usual) => -Math.abs(usual.charCodeAt(0) - read.charCodeAt(0))) ?? read;
 }
 
 /** Two usual syllables are as likely a name of their own, unless just a stroke tells them from the word. */

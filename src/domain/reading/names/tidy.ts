@@ -15,7 +15,7 @@ export function withoutSpecks(text: string): string {
   return text
     .replace(SEAL_MARK, '')
     .replace(/(\([가-힣 ]+\))|[^가-힣A-Za-z0-9&]/g, (_, bracketed: string | undefined) => bracketed ?? ' ')
-    .replace(/^\s*[\dIl]\s|\s[\dA-Za-z\s]+$/g, '')
+    .replace(/^\s*[\dIl]\s|\s[\dA-Za-z\s]+$|\d+\s*$/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
