@@ -25,7 +25,6 @@ it.each([
   ['솔내음의뷁', '솔내음의원'],
   ['솔내음이비인후괴비원!호고', '솔내음이비인후과의원'],
   ['솔내음한방병온니 뼈', '솔내음한방병원'],
-  ['8솔내음치과', 'B솔내음치과'],
   ['솔뷁음의원', '솔뷁음의원'],
   ['솔내음뷁', '솔내음뷁'],
 ])('flags %s, mended as far as it can be', (asRead, value) => {
@@ -81,9 +80,9 @@ describe('a name that is one stroke from a common word', () => {
   });
 });
 
-it('takes an unclear and rare syllable for the usual one that it resembles', () => {
-  const page = unsureOf('솔헤음의원', hospitalReceipt({ issuer: '상호 | 솔헤음의원' }));
-  expect(nameOf(page)).toMatchObject({ value: '솔혜음의원', doubt: 'hardToRead' });
+it('takes an unclear digit before a name for the initial that it resembles', () => {
+  const page = unsureOf('8솔내음치과', hospitalReceipt({ issuer: '상호 | 8솔내음치과' }));
+  expect(nameOf(page)).toMatchObject({ value: 'B솔내음치과', doubt: 'hardToRead' });
 });
 
 it('takes a clear copy of a name that is smudged at its label', () => {

@@ -3,7 +3,7 @@ import type { InstitutionKind } from '../../model/document';
 import { linesApart } from '../layout/spot';
 import { endsLikeName, isPharmacyName } from '../names/endings';
 import { findNames, type Name } from '../names/find-names';
-import { looksMisread, respelt, unconfirmedPart } from '../names/spelling';
+import { looksMisread, unconfirmedPart, withCommonWords } from '../names/spelling';
 import { withLatinInitial } from '../names/tidy';
 import type { Doubt, FieldReading } from '../reading';
 import type { Sheet } from '../sheet';
@@ -30,7 +30,7 @@ export function readName(sheet: Sheet, form: Form): Verdict<string> {
   const unconfirmed = unconfirmedPart(best.value, textAround(sheet, best));
   if (copiesOf(best, names) > 0 || unconfirmed.trim() === '') return verdict;
 
-  const guess = { ...best, value: withLatinInitial(respelt(best.value, unconfirmed)) };
+  const guess = { ...best, value: withLatinInitial(withCommonWords(best.value, unconfirmed)) };
   if (!isClear(best)) return { ...verdict, chosen: guess, doubt: 'hardToRead' };
   // Where the recognizer does not say how sure it is, its slips on the labels show how far to trust it.
   const isTrusted = sheet.hasConfidence

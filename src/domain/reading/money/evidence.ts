@@ -35,6 +35,11 @@ const MOST_REPEATS = 2;
 /** The lead over the next amount that leaves no doubt. */
 const CLEAR_LEAD = 1.5;
 
+/** A total that the sums give, but that was not read in any cell. */
+export function workedOut(amount: Amount, sums: Evidence['sums']): Evidence {
+  return { amount, isLabelled: false, isInPlace: false, sums, repeats: 0 };
+}
+
 export function weighEvidence(sheet: Sheet, evidence: readonly Evidence[]): Verdict<number, Amount> {
   const ranked = sortBy(
     withMisreadingsRuledOut(evidence).filter((each) => each.isLabelled || scoreOf(each) > 0),

@@ -4,7 +4,7 @@ import { nearest } from '../layout/neighbours';
 import { isRightOf, linesBelow } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
 import { columnThrough, columnUnder } from './columns';
-import type { Evidence } from './evidence';
+import { workedOut, type Evidence } from './evidence';
 import { readGrid, type Grid } from './grid';
 import { amountsFor, firstAmountFor, SETTLING_LABELS } from './pairing';
 import { fitOf, MAX_ROUNDING, roundingsOf } from './sums';
@@ -73,7 +73,7 @@ export function hospitalEvidence(sheet: Sheet, bill: HospitalBill): Evidence[] {
   // Where its own cell is misread, the money paid and the deductions still come to the total.
   const unprinted = workedBack.flatMap((amount): Evidence[] => {
     const sums = fitOf(amount.value, shares);
-    return sums ? [{ amount, isLabelled: false, isInPlace: false, sums, repeats: 0 }] : [];
+    return sums ? [workedOut(amount, sums)] : [];
   });
   return [...printed, ...unprinted];
 }

@@ -120,6 +120,13 @@ describe("a pharmacy receipt's amount", () => {
     expect(amountOf(`약제비 계산서·영수증\n${table}`)).toMatchObject({ value: 7_300, doubt: null });
   });
 
+  it('is worked out from the shares where it is unread', () => {
+    expect(amountOf(bag('19,550', '5,200', '12,250', '2,100', ''))).toMatchObject({
+      value: 7_300,
+      doubt: 'noLabel',
+    });
+  });
+
   it('is flagged where it is not what the shares come to', () => {
     expect(amountOf(bag('17,450', '5,200', '12,250', '0', '6,200')).doubt).toBe('sumsDisagree');
   });

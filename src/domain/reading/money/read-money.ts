@@ -28,10 +28,7 @@ export function readMoney(
   roomDays: number,
 ): Money {
   if (form !== 'hospitalReceipt' && form !== 'pharmacyReceipt') {
-    return {
-      patientPaid: { doubt: null, others: figuresToOffer(sheet, form) },
-      parts: [],
-    };
+    return { patientPaid: { doubt: null, others: figuresToOffer(sheet, form) }, parts: [] };
   }
   const bill = hasGrid(sheet, form) ? readHospitalBill(sheet) : undefined;
   const patientPaid = weighEvidence(sheet, bill ? hospitalEvidence(sheet, bill) : shortBillEvidence(sheet));

@@ -3,7 +3,7 @@ import { nearest, nearestBelow } from '../layout/neighbours';
 import { gapBetween, linesBelow, type Spot } from '../layout/spot';
 import type { Amount, Sheet } from '../sheet';
 import { columnThrough, columnUnder } from './columns';
-import { largestFirst, type Evidence } from './evidence';
+import { largestFirst, workedOut, type Evidence } from './evidence';
 import { fitOf, startAddingUpTo, sumOf } from './sums';
 
 /**
@@ -49,13 +49,17 @@ export function shortBillEvidence(sheet: Sheet): Evidence[] {
     ...taken.filter((amount) => column.includes(amount) || owed.includes(amount.value)),
   ]);
 
-  return candidates.map((amount) => ({
+  const printed = candidates.map((amount): Evidence => ({
     amount,
     isLabelled: labelled.includes(amount),
     isInPlace: breakdown !== undefined,
     sums: breakdown ? (fitOf(amount.value, owed) ?? 'disagree') : checkPartly(amount, column),
     repeats: candidates.filter((other) => other !== amount && other.value === amount.value).length,
   }));
+  const [value, ...alternatives] = owed;
+  if (!cost || !value || alternatives.length > 0) return printed;
+  // Where the money taken is misread, the shares still give it.
+  return [...printed, workedOut({ ...(labelled[0] ?? cost), value }, 'exact')];
 }
 
 function breakdownUnder(sheet: Sheet, cost: Amount): Breakdown | undefined {

@@ -1,4 +1,3 @@
-import { maxBy } from '../../collections';
 import { alignWord, LETTER_COST, LOOK_ALIKE_COST, syllablesOf } from '../text/hangul';
 import { COMMON_WORDS, KINDS, SPECIALTIES, USUAL_SYLLABLES } from './words';
 
@@ -38,11 +37,9 @@ export function looksMisread(unconfirmed: string): boolean {
   return ODDITY.test(unconfirmed);
 }
 
-/** A guess at the name: unconfirmed syllables give way to the common words and syllables that they nearly are. */
-export function respelt(name: string, unconfirmed: string): string {
-  let guess = name.replace(/[가-힣]/g, (read, at: number) =>
-    looksMisread(unconfirmed.charAt(at)) ? usualLookAlike(read) : read,
-  );
+/** The name with a common word for unconfirmed syllables that are nearly that word. It is a guess. */
+export function withCommonWords(name: string, unconfirmed: string): string {
+  let guess = name;
   for (let at = 0; at < name.length; at++) {
     const word = COMMON_WORDS.find((each) => isNearly(each, unconfirmed.slice(at, at + each.length)));
     if (!word) continue;
@@ -52,15 +49,9 @@ export function respelt(name: string, unconfirmed: string): string {
   return guess;
 }
 
-function usualLookAlike(read: string): string {
-  const alike = USUAL_SYLLABLES.split('').filter((usual) => alignWord(usual, read, 0, LOOK_ALIKE_COST));
-  // Vowels are the likeliest slip, and syllables that differ only in theirs lie close in Unicode.
-  return maxBy(alike, (usual) => -Math.abs(usual.charCodeAt(0) - read.charCodeAt(0))) ?? read;
-}
-
-/** Two usual syllables are as likely a name of their own, unless just a stroke tells them from the word. */
+/** Two syllables are as likely a name of their own, unless just a stroke tells them from the word. */
 function isNearly(word: string, read: string): boolean {
   if (read.includes(' ')) return false;
-  const budget = word.length > 2 || looksMisread(read) ? LETTER_COST * (word.length - 1) : LOOK_ALIKE_COST;
+  const budget = word.length > 2 ? LETTER_COST * (word.length - 1) : LOOK_ALIKE_COST;
   return alignWord(word, read, 0, budget)?.end === word.length;
 }
