@@ -2,6 +2,7 @@ import { markSubmitted } from '@/domain/changes/submissions';
 
 import { pointIn } from '../dev/finger';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
+import { read } from '../test/support/typed-page';
 import { expectAccessible } from './support/access';
 import { draftOf } from './support/drafts';
 import { button, dateField } from './support/intake';
@@ -134,6 +135,20 @@ test('after a submission, a copy is pointed out, a repeat is named and a late re
   await expect(page.getByText('This starts a supplement')).toBeVisible();
   await button(page, 'Save').tap();
   await expect(page.getByRole('article')).toHaveCount(2);
+});
+
+test('a photo that may be a later page is asked about before it is saved', async ({ page, openWith }) => {
+  const first = await draftOf('briefHospital');
+  const drafts = [first, { ...first, reading: read('주사료 | 3,200\n처치료 | 8,100') }];
+  await openWith(new LedgerBuilder(), { path: '/capture', drafts });
+  await button(page, 'Save').tap();
+  await expect(page.getByText('2 of 2')).toBeVisible();
+
+  await button(page, 'Save').tap();
+  const question = page.getByRole('dialog', { name: 'Is this a later page of Receipt (새봄내과의원)?' });
+  await button(question, 'It’s a later page').tap();
+  await expect(page.getByRole('article')).toContainText('2 documents');
+  await expect(page.getByRole('article')).toContainText('₩45,300');
 });
 
 test('a saved document is locked while submitted, and then edited and deleted', async ({

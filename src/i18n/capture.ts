@@ -62,7 +62,7 @@ export const captureText = defineMessages({
     dropHere: '사진이나 PDF를 여기에 놓으면 가져와요',
     adding: '서류를 가져오고 있어요',
     addedOf: (done, total) => `파일 ${total}개 중 ${done}개 완료`,
-    placeInBatch: (position, total) => `${total}장 중 ${position}번째`,
+    placeInBatch: (position, total) => `${position} / ${total}`,
     waiting: (count) => `확인할 서류가 ${count}장 남았어요`,
     waitingMessage: '저장해야 청구 금액에 들어가요.',
     resume: '이어서 확인',

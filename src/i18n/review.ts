@@ -4,6 +4,7 @@ export const reviewText = defineMessages({
   en: {
     title: 'Review',
     image: 'The paper',
+    paperOf: (type: string, institution: string) => `${type} (${institution})`,
     enlarge: 'Enlarge the image',
     shrink: 'Shrink the image',
     mask: 'Mask ID numbers',
@@ -93,6 +94,7 @@ export const reviewText = defineMessages({
   ko: {
     title: '내용 확인',
     image: '서류 사진',
+    paperOf: (type, institution) => `${institution} ${type}`,
     enlarge: '사진 크게 보기',
     shrink: '사진 작게 보기',
     mask: '주민번호 가리기',

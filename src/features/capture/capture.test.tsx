@@ -72,6 +72,25 @@ test('on full storage neither the shot nor what was typed is lost', async () => 
   expect(strayFiles().filter((uri) => disk.read(uri).length > 0)).toEqual([]);
 });
 
+test('a slow reading can be left for typing, and a later one keeps what was typed', async () => {
+  cropPicker.shot = photoOf('briefHospital', FACTS);
+  const lines = mlKit.sees();
+  let finish;
+  const reading = new Promise((resolve) => (finish = resolve));
+  mlKit.sees = () => reading;
+  renderApp();
+  await press('Capture');
+  await press('Use photo');
+  await press('Fill in by hand');
+  fireEvent.changeText(await screen.findByLabelText('Institution name'), '직접 쓴 이름');
+  expect(screen.getByText('Check for ID numbers')).toBeVisible();
+
+  finish(lines);
+  await press('Read it now');
+  await screen.findByDisplayValue('45,300');
+  expect(screen.getByLabelText('Institution name')).toHaveDisplayValue('직접 쓴 이름');
+});
+
 test('a saved document is corrected', async () => {
   const app = await launch();
   const { id } = await saveReceipt(app);

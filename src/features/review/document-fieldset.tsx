@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORIES, DOCUMENT_TYPES, INSTITUTION_KINDS } from '@/domain/model/document';
@@ -25,6 +25,9 @@ import { Suggestions } from './suggestions';
 import type { DocumentForm } from './use-document-form';
 import { useWarnings, type Warnings } from './use-warnings';
 
+/** A warning on any other field may need scrolling to, so it is named at the top. */
+const IN_SIGHT: (keyof Warnings)[] = ['personId', 'patientPaid'];
+
 interface DocumentFieldsetProps {
   form: DocumentForm;
   /** The document's case is submitted, so its money is shown and cannot be changed. */
@@ -45,6 +48,9 @@ export const DocumentFieldset = observer(function DocumentFieldset({
   const { repeats, startsSupplement, onEarlierReceipt } = consequencesOf(ledger.current, paper);
   const warnings = useWarnings(form, repeats);
   const flagged = (Object.keys(warnings) as (keyof Warnings)[]).filter((field) => warnings[field]);
+  // Nothing can be saved without a patient. The field then stays where it is, under the finger.
+  const [asksPatientFirst] = useState(paper.personId === null);
+  const patient = <PatientField form={form} warning={warnings.personId} />;
 
   const chosen = <Name extends keyof Warnings>(name: Name) => ({
     control,
@@ -62,11 +68,12 @@ export const DocumentFieldset = observer(function DocumentFieldset({
 
   return (
     <>
-      {flagged.length > 0 && (
+      {flagged.some((field) => !IN_SIGHT.includes(field)) && (
         <Notice tone="warning" title={review.toCheck(flagged.map((field) => text.label[field]))} />
       )}
       {startsSupplement && <Notice {...review.supplement} />}
       {onEarlierReceipt > 0 && <Notice {...review.onEarlierReceipt(format.won(onEarlierReceipt))} />}
+      {asksPatientFirst && patient}
       {isFrozen ? (
         <FrozenFigures paper={paper} />
       ) : (
@@ -87,7 +94,7 @@ export const DocumentFieldset = observer(function DocumentFieldset({
           <DateField {...printed('paymentDate')} brief today={clock.today} near={paper.treatmentDate} />
         </View>
       </Row>
-      <PatientField form={form} warning={warnings.personId} />
+      {!asksPatientFirst && patient}
       <ChoiceField {...chosen('type')} choices={choicesOf(DOCUMENT_TYPES, words.documentType)} />
       <ChoiceField
         {...chosen('institutionKind')}

@@ -55,7 +55,7 @@ export function PagePane({ page, focus, onTap }: PagePaneProps): ReactNode {
         icon={isEnlarged ? Minimize : Maximize}
         color="inkSoft"
         onPress={resize}
-        style={[styles.resize, { backgroundColor: colors.surface }]}
+        style={[styles.resize, { backgroundColor: colors.fill }]}
       />
     </View>
   );

@@ -32,7 +32,7 @@ export function ReviewFooter({ form, canSave = true, onSave }: ReviewFooterProps
   return (
     <>
       {wrong.length > 0 && (
-        <Text variant="caption" color="danger" align="center">
+        <Text variant="caption" color="danger" align="center" numberOfLines={1}>
           {text.notSaved(wrong)}
         </Text>
       )}

@@ -26,11 +26,11 @@ export function useWarnings({ paper, readings }: DocumentForm, repeats: Document
   const askPatient = marks.patientName ? text.patientUnknown(marks.patientName) : text.patientUnread;
 
   return {
+    personId: personId ? undefined : askPatient,
     patientPaid: repeats ? text.repeats(nameOf(repeats)) : doubtOf('patientPaid'),
     institutionName: doubtOf('institutionName'),
     treatmentDate: doubtOf('treatmentDate'),
     paymentDate: isPaidEarly ? text.paidBeforeTreatment : doubtOf('paymentDate'),
-    personId: personId ? undefined : askPatient,
     type: doubtOf('type', 'receipt'),
     institutionKind: doubtOf('institutionKind', 'unknown'),
   };
