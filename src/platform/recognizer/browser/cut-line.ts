@@ -1,22 +1,21 @@
 import { boundsOf, clamp, type Point, type Rect } from '@/domain/geometry';
 import type { GreyImage } from '@/domain/recognition';
 
-import { cornersOf, pointOf, type LineBox } from './find-lines';
+import { cornersOf, pointOf, type LineBox } from './line-box';
 import type { ColourImage } from './models';
 import type { Span } from './set-line';
 
-/** Ways to turn colour into brightness. */
-const LIGHTS = {
-  /** Shows every ink. */
-  white: (red: number, green: number, blue: number) => (red + 2 * green + blue) / 4,
+/** Ways to turn a colour into one level: the weights of red, green and blue, and what is added. */
+const FILTERS = {
+  /** Shows every ink. With the last two, it is how a JPEG keeps a colour. */
+  white: [0.299, 0.587, 0.114, 0],
   /** Fades a seal over black text, and leaves just enough of text that is red itself. */
-  red: (red: number, green: number) => 0.9 * red + 0.1 * green,
-  /** Wipes out whatever has a colour: a dark seal, a blue stamp, a pen. */
-  bleach: (red: number, green: number, blue: number) =>
-    1.5 * Math.max(red, green, blue) - 0.5 * Math.min(red, green, blue),
-};
+  red: [0.9, 0.1, 0, 0],
+  redness: [0.5, -0.419, -0.081, 128],
+  blueness: [-0.169, -0.331, 0.5, 128],
+} as const;
 
-export type Light = keyof typeof LIGHTS;
+export type Filter = keyof typeof FILTERS;
 
 const STRIP_HEIGHT = 64;
 /** In rows. The detector's boxes can clip a stroke, and a ruling is known by running on past the text. */
@@ -26,12 +25,12 @@ const RIM = 3;
 /** Pixels of the photo to one of the strip. */
 const stepOf = (box: LineBox): number => box.height / (STRIP_HEIGHT - 2 * MARGIN);
 
-/** A line and its margin, level and at a fixed height, as it looks in one light. */
-export function cutLine(photo: ColourImage, box: LineBox, light: Light): GreyImage {
+/** A line and its margin, level and at a fixed height, as it looks through a filter. */
+export function cutLine(photo: ColourImage, box: LineBox, filter: Filter): GreyImage {
   const step = stepOf(box);
   const width = Math.ceil(box.width / step) + 2 * MARGIN;
   const area = boundsOf(cornersOf({ ...box, width: width * step, height: STRIP_HEIGHT * step }));
-  const patch = lightUp(photo, area, light);
+  const patch = copyArea(photo, area, filter);
 
   const pixels = new Uint8Array(width * STRIP_HEIGHT);
   const [dx, dy] = [step * Math.cos(box.angle), step * Math.sin(box.angle)];
@@ -57,20 +56,18 @@ export function boxOfSpan(box: LineBox, { start, end }: Span): LineBox {
 }
 
 /** An area of the photo with the rim that sampling needs. Beyond the photo its edge is repeated. */
-function lightUp(photo: ColourImage, area: Rect, light: Light): GreyImage & Point {
+function copyArea(photo: ColourImage, area: Rect, filter: Filter): GreyImage & Point {
   const [x, y] = [Math.floor(area.x) - RIM, Math.floor(area.y) - RIM];
   const [width, height] = [Math.ceil(area.width) + 2 * RIM, Math.ceil(area.height) + 2 * RIM];
   const { data } = photo;
-  const brightness = LIGHTS[light];
+  const [red, green, blue, base] = FILTERS[filter];
   const pixels = new Uint8Array(width * height);
   for (let row = 0; row < height; row++) {
     const rowStart = clamp(y + row, 0, photo.height - 1) * photo.width;
     for (let column = 0; column < width; column++) {
       const at = (rowStart + clamp(x + column, 0, photo.width - 1)) * 4;
-      pixels[row * width + column] = Math.min(
-        255,
-        brightness(data[at] ?? 0, data[at + 1] ?? 0, data[at + 2] ?? 0),
-      );
+      pixels[row * width + column] =
+        base + red * (data[at] ?? 0) + green * (data[at + 1] ?? 0) + blue * (data[at + 2] ?? 0);
     }
   }
   return { pixels, x, y, width, height };

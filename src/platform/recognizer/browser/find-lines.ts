@@ -1,13 +1,8 @@
 import { maxBy, sumBy } from '@/domain/collections';
 import type { Point, Size } from '@/domain/geometry';
-import type { Corners, GreyImage } from '@/domain/recognition';
+import type { GreyImage } from '@/domain/recognition';
 
-/** A rectangle around one line of text, in the photo's pixels. */
-export interface LineBox extends Size {
-  centre: Point;
-  /** The direction of reading, in radians clockwise from the photo's x axis. */
-  angle: number;
-}
+import { joinOverlapping, pointOf, type LineBox } from './line-box';
 
 /** A patch of pixels that the detector took for the core of a line. */
 interface Core {
@@ -37,29 +32,15 @@ export function findLines(map: GreyImage, photo: Size): LineBox[] {
   const long = cores.filter((core) => core.length > MIN_ELONGATION * core.thickness);
   const pageAngle = meanAxis(long);
   const guides = long.filter((core) => Math.abs(slant(core.angle, pageAngle)) < MAX_SLANT);
-  return cores.map((core) => {
+  const boxOf = (core: Core): LineBox => {
     // Paper bends, so a short line follows the nearest long one rather than the page.
     const guide = maxBy(
       guides,
       ({ centre }) => -Math.hypot(centre.x - core.centre.x, centre.y - core.centre.y),
     );
     return boxAround(core, pageAngle + slant(guide?.angle ?? pageAngle, pageAngle));
-  });
-}
-
-/** The point that lies so far along the line from its centre, and so far below. */
-export function pointOf(
-  { centre, angle }: Pick<LineBox, 'centre' | 'angle'>,
-  along: number,
-  below: number,
-): Point {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return { x: centre.x + along * cos - below * sin, y: centre.y + along * sin + below * cos };
-}
-
-export function cornersOf(box: LineBox): Corners {
-  const [x, y] = [box.width / 2, box.height / 2];
-  return [pointOf(box, -x, -y), pointOf(box, x, -y), pointOf(box, x, y), pointOf(box, -x, y)];
+  };
+  return joinOverlapping(cores.map(boxOf));
 }
 
 function findPatches({ pixels, width }: GreyImage): number[][] {

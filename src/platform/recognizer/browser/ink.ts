@@ -2,6 +2,7 @@ import { sumBy } from '@/domain/collections';
 import { clamp } from '@/domain/geometry';
 import type { GreyImage } from '@/domain/recognition';
 
+import { percentile } from './levels';
 import { eraseRulings } from './rulings';
 
 /** One line without its ground or rulings, from 0 (no ink) to 255. */
@@ -11,6 +12,8 @@ export interface Ink extends GreyImage {
   bottom: number;
   /** The columns where upright rulings stood, from the left. */
   rulings: readonly number[];
+  /** How much darker than its ground the ink was in the photo, from 0 to 255. */
+  contrast: number;
 }
 
 export const INKED = 100;
@@ -23,13 +26,15 @@ const MIN_CONTRAST = 12;
 /** A row with less than this share of a text row's ink lies outside the text. */
 const EMPTY_ROW = 0.06;
 
-export function liftInk(strip: GreyImage): Ink {
+/** `wipe` may take unwanted ink out before the rest is measured. */
+export function liftInk(strip: GreyImage, wipe?: (ink: GreyImage) => void): Ink {
   const ink = removeGround(
     isLightOnDark(strip) ? { ...strip, pixels: strip.pixels.map((level) => 255 - level) } : strip,
   );
-  stretchContrast(ink);
+  wipe?.(ink);
+  const contrast = stretchContrast(ink);
   const rulings = eraseRulings(ink);
-  return { ...ink, ...findTextRows(ink), rulings };
+  return { ...ink, ...findTextRows(ink), rulings, contrast };
 }
 
 function middleRows(height: number, share: number): [top: number, bottom: number] {
@@ -37,25 +42,16 @@ function middleRows(height: number, share: number): [top: number, bottom: number
   return [top, height - top];
 }
 
-/** The level below which each share of the pixels in the middle rows lies. */
-function percentiles({ pixels, width, height }: GreyImage, rows: number, shares: number[]): number[] {
-  const [top, bottom] = middleRows(height, rows);
-  const counts = new Uint32Array(256);
-  for (let at = top * width; at < bottom * width; at++) {
-    const level = pixels[at] ?? 0;
-    counts[level] = (counts[level] ?? 0) + 1;
-  }
-  return shares.map((share) => {
-    let rest = share * (bottom - top) * width;
-    return counts.findIndex((count) => (rest -= count) <= 0);
-  });
+function middleOf({ pixels, width, height }: GreyImage, share: number): Uint8Array {
+  const [top, bottom] = middleRows(height, share);
+  return pixels.subarray(top * width, bottom * width);
 }
 
 /** Most of a strip is ground, and the text is what stands out from it. */
 function isLightOnDark(strip: GreyImage): boolean {
-  const [ground = 0] = percentiles(strip, 1, [0.5]);
-  const [dark = 0, bright = 0] = percentiles(strip, CORE, [0.03, 0.97]);
-  return bright - ground > 2 * (ground - dark);
+  const ground = percentile(strip.pixels, 0.5);
+  const core = middleOf(strip, CORE);
+  return percentile(core, 0.97) - ground > 2 * (ground - percentile(core, 0.03));
 }
 
 /** Divides each column by its ground, which takes out shadows and shaded cells. */
@@ -82,11 +78,13 @@ function slide(levels: Uint8Array, reach: number, pick: (a: number, b: number) =
   });
 }
 
-function stretchContrast(ink: GreyImage): void {
-  const [paper = 0, full = 0] = percentiles(ink, BODY, [0.35, 0.985]);
-  const gain = 255 / Math.max(MIN_CONTRAST, full - paper);
+function stretchContrast(ink: GreyImage): number {
+  const paper = percentile(middleOf(ink, BODY), 0.35);
+  const contrast = percentile(middleOf(ink, BODY), 0.985) - paper;
+  const gain = 255 / Math.max(MIN_CONTRAST, contrast);
   const { pixels } = ink;
   for (let at = 0; at < pixels.length; at++) pixels[at] = clamp(((pixels[at] ?? 0) - paper) * gain, 0, 255);
+  return contrast;
 }
 
 /** From the core outwards to the first empty row or, where a neighbouring line touches, the emptiest. */

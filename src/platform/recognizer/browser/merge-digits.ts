@@ -1,10 +1,7 @@
 import { align } from './align';
-import { isDigit, isHangul, type Glyph } from './glyphs';
+import { disputed, isDigit, isHangul, isLatin, SURE, type Glyph } from './glyphs';
 
-const SURE = 0.8;
 const VERY_SURE = 0.93;
-/** What is left of a character's confidence where the two models differ. */
-const DISPUTED = 0.75;
 
 /** Year, month, day, won, "from", "until" and counters: they follow digits, and the digit model takes them for more. */
 const UNIT = /[년월일원부까세호층번시분인회정]/;
@@ -15,9 +12,8 @@ const is =
     pattern.test(glyph?.text ?? '');
 const isChinese = is(/[\u4e00-\u9fff]/);
 const isCircled = is(/[①-⑳]/);
-const isLatin = is(/[A-Za-z]/);
 const isSeparator = is(/[.,]/);
-const isNumeric = is(/[\d.,*-]/);
+const isNumeric = is(/[\d.,*/-]/);
 
 /** What the digit model read just before and after a place. */
 type Beside = readonly (Glyph | undefined)[];
@@ -45,10 +41,9 @@ function costOf(first?: Glyph, second?: Glyph): number {
   return isDigit(first) === (isDigit(second) || isCircled(second)) ? 0.6 : 0.8;
 }
 
-const disputed = ({ text, confidence }: Glyph): Glyph => ({ text, confidence: confidence * DISPUTED });
-
 function choose(first: Glyph, second: Glyph, beside: Beside): Glyph {
-  if (first.text === second.text) return { ...first, confidence: 1 };
+  if (first.text === second.text)
+    return { ...first, confidence: 1 - (1 - first.confidence) * (1 - second.confidence) };
   if (isHangul(first)) return isMistakenForHangul(first, second, beside) ? disputed(second) : first;
   if (isCircled(second)) return second;
   if (isSeparator(first) && isSeparator(second)) return first;
@@ -59,8 +54,11 @@ function choose(first: Glyph, second: Glyph, beside: Beside): Glyph {
 
 function isMistakenForHangul(syllable: Glyph, other: Glyph, beside: Beside): boolean {
   if (isLatin(other)) return other.confidence > VERY_SURE && syllable.confidence < 1;
-  const endsNumber = isDigit(other) && beside.some(isNumeric) && !UNIT.test(syllable.text);
-  return endsNumber && other.confidence > SURE && syllable.confidence < SURE;
+  if (!isDigit(other) || other.confidence < SURE || UNIT.test(syllable.text)) return false;
+  const isInNumber = beside.every(isNumeric) || beside[1]?.text === ',';
+  return (
+    (isInNumber && other.confidence > VERY_SURE) || (beside.some(isNumeric) && syllable.confidence < SURE)
+  );
 }
 
 function keepUnmatched(glyph: Glyph, beside: Beside): Glyph[] {

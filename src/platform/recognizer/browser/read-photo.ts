@@ -5,8 +5,9 @@ import type { Size, Turn } from '@/domain/geometry';
 import { turnBack, turnPage, turnSize, uprightTurn } from '@/domain/orientation';
 import type { TextBox } from '@/domain/recognition';
 
-import { cornersOf, findLines, type LineBox } from './find-lines';
+import { findLines } from './find-lines';
 import { weightOf } from './glyphs';
+import { cornersOf, type LineBox } from './line-box';
 import { mapText, overviewSize } from './map-text';
 import type { ColourImage, Models } from './models';
 import { glanceAt, readLine } from './read-line';

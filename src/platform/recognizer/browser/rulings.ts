@@ -67,6 +67,20 @@ function columnAt({ width, height }: GreyImage, { column, lean }: Upright, y: nu
   return clamp(Math.round(column + lean * (y - height / 2)), 0, width - 1);
 }
 
+/** At the strip's edge a ruling is darker than the paper beside it, which shade and grain are not. */
+function standsOut(ink: GreyImage, upright: Upright, outwards: number): boolean {
+  const inkAt = (shift: number): number => {
+    let sum = 0;
+    for (let row = 0; row < STROKE; row++) {
+      const y = outwards < 0 ? row : ink.height - 1 - row;
+      sum +=
+        ink.pixels[y * ink.width + columnAt(ink, { ...upright, column: upright.column + shift }, y)] ?? 0;
+    }
+    return sum / STROKE;
+  };
+  return inkAt(0) - Math.min(inkAt(-STROKE), inkAt(STROKE)) > FAINT / 2;
+}
+
 /** An upright ruling runs out of the strip at one end, and out of it or into a level ruling at the other. */
 function findUprights(ink: GreyImage, ruled: Uint8Array): Upright[] {
   const { pixels, width, height } = ink;
@@ -78,7 +92,7 @@ function findUprights(ink: GreyImage, ruled: Uint8Array): Upright[] {
       if ((pixels[at] ?? 0) < minInk) return metRuling ? 'ruling' : null;
       metRuling ||= ruled[at] === 1;
     }
-    return 'edge';
+    return standsOut(ink, upright, step) ? 'edge' : metRuling ? 'ruling' : null;
   };
   const uprights: Upright[] = [];
   for (let column = 0; column < width; column++) {

@@ -4,7 +4,9 @@ import { align } from './align';
 import type { Glyph } from './glyphs';
 
 /** A reading that has nothing in a place votes for nothing, with this weight. */
-const NOTHING: Glyph = { text: '', confidence: 0.7 };
+const NOTHING: Glyph = { text: '', confidence: 0.5 };
+/** Even a wild guess shows that something is there. */
+const LEAST_VOTE = 0.5;
 
 const differ = (a?: Glyph, b?: Glyph): number => {
   if (a?.text === b?.text) return 0;
@@ -32,13 +34,13 @@ export function vote(readings: readonly (readonly Glyph[])[]): Glyph[] {
 }
 
 function elect(votes: readonly Glyph[]): Glyph {
-  const weigh = (glyphs: readonly Glyph[]): number => sumBy(glyphs, (glyph) => glyph.confidence);
+  const weigh = (glyphs: readonly Glyph[]): number => sumBy(glyphs, (glyph) => LEAST_VOTE + glyph.confidence);
   const [text = '', backers = []] =
     maxBy(
       groupBy(votes, (glyph) => glyph.text),
       ([, group]) => weigh(group),
     ) ?? [];
   // Readings that are all unsure can agree on the same slip.
-  const best = Math.max(...backers.map((glyph) => glyph.confidence));
+  const best = Math.max(...backers.map((glyph) => (glyph === NOTHING ? 1 : glyph.confidence)));
   return { text, confidence: Math.min(weigh(backers) / weigh(votes), Math.sqrt(best)) };
 }
