@@ -5,7 +5,9 @@ const { join } = require('node:path');
 const ESM = '@shopify|mobx|arktype|arkregex|@ark|@noble|image-meta|p-limit|yocto-queue|@rn-primitives';
 
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
-const PURE = ['src/domain', 'dev', 'plugins', 'scripts', 'bench'].map((folder) => `<rootDir>/${folder}/`);
+const PURE = ['src/domain', 'src/platform/recognizer/browser', 'dev', 'plugins', 'scripts', 'bench'].map(
+  (folder) => `<rootDir>/${folder}/`,
+);
 
 const nativeFakes = readdirSync(join(__dirname, 'test/native'))
   .filter((name) => name.includes('.fake.'))

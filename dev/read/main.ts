@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 
 import { localDay } from '@/domain/dates';
 import { DEFAULT_EXCLUDED_WORDS } from '@/domain/reading/excluded-words';
+import { checkImageFile, type ImageFileFailure } from '@/jobs/check-image-file';
 import { scanText, type Findings } from '@/jobs/scan';
 
 import { pageFromJson, pageToJson } from './recognition-json';
@@ -13,6 +14,15 @@ import { openScanner, type Scanner } from './scanner';
 const USAGE = `Usage: npm run -s read -- [--boxes FOLDER] FILE...
 Reads images or recognition JSON, and prints one JSON line for each.
   --boxes FOLDER  also write each image's recognition JSON there, with any ID number in it`;
+
+const REFUSALS: Record<ImageFileFailure | 'imageUnreadable', string> = {
+  fileEmpty: 'The file is empty',
+  fileTooLarge: 'The file is over 60 MB',
+  tooManyPixels: 'The image is over 120 megapixels',
+  notAnImage: 'The file is not an image',
+  imageCut: 'The image is cut short',
+  imageUnreadable: 'The browser cannot decode the image',
+};
 
 const options = { today: localDay(Date.now()), excludedWords: DEFAULT_EXCLUDED_WORDS };
 
@@ -24,6 +34,7 @@ async function scanFile(file: string, boxesFolder?: string): Promise<Findings> {
   if (/\.json$/i.test(file))
     return scanText(pageFromJson(JSON.parse(new TextDecoder().decode(bytes))), options);
 
+  await checkImageFile({ size: bytes.length, read: () => Promise.resolve(bytes) });
   const scanned = await (await (scanner ??= openScanner())).scan(bytes, options);
   if (boxesFolder) {
     await mkdir(boxesFolder, { recursive: true });
@@ -44,7 +55,7 @@ function summarize({ reading: { fields, parts }, idRegions }: Findings): object 
 
 function explain(error: unknown): string {
   const [reason = ''] = (error instanceof Error ? error.message : String(error)).split('\n');
-  return reason.includes('imageUnreadable') ? 'Not an image that the browser can decode' : reason;
+  return Object.entries(REFUSALS).find(([code]) => reason.endsWith(code))?.[1] ?? reason;
 }
 
 async function main(): Promise<void> {

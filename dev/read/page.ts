@@ -22,7 +22,7 @@ globalThis.scanDataUrl = async (url, options) => {
   const { bytes, ...size } = await prepareImage({ images }, url);
   const uri = URL.createObjectURL(new Blob([bytes]));
   try {
-    // Called apart from the scan, which would pass a broken recognizer off as a page without text.
+    // Called apart from the scan, which gives out only redacted text.
     const boxes = await recognizer.recognize(uri);
     const services = { images, recognizer: { recognize: () => Promise.resolve(boxes) } };
     const { upright, ...scan } = await scanImage(services, { uri, ...size }, options);

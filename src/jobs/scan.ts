@@ -12,7 +12,7 @@ import type { ImageEdit, Images, Jpeg } from '@/platform/images/types';
 import type { Recognizer } from '@/platform/recognizer/types';
 
 /** About 230 dots an inch on an A4 sheet, which keeps its smallest print legible. */
-const STORED = { maxPixels: 5_000_000, quality: 0.85 };
+export const STORED = { maxPixels: 5_000_000, quality: 0.85 };
 
 export interface ScanServices {
   images: Images;
@@ -46,14 +46,14 @@ export function prepareImage(
   return images.toJpeg(uri, { ...STORED, ...edit });
 }
 
-/** Reads a prepared image. Where the recognizer fails the reading is empty. An abort fails with `cancelled`. */
+/** Reads a prepared image. It fails if the recognizer does or on an abort, so neither passes for a blank page. */
 export async function scanImage(
   { images, recognizer }: ScanServices,
   { uri, width, height }: Size & { uri: string },
   { signal, ...options }: ScanOptions,
 ): Promise<Scan> {
   const [boxes, asTaken] = await Promise.all([
-    recognizer.recognize(uri, signal).catch(() => []),
+    recognizer.recognize(uri, signal),
     images.toGrey(uri, CODE_SEARCH_PIXELS),
   ]);
   if (signal?.aborted) throw new Failure('cancelled');

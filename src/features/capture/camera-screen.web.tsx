@@ -45,7 +45,7 @@ function LiveCamera({ onProblem }: { onProblem(problem: Problem): void }): React
     opening.then(
       (stream) => {
         if (video.current) video.current.srcObject = stream;
-        recognizer.warmUp?.();
+        void recognizer.warmUp?.();
       },
       (error) => onProblem(isFailure(error, 'cameraDenied') ? 'cameraDenied' : 'cameraUnavailable'),
     );

@@ -19,7 +19,7 @@ export function usePick(): <Picked>(open: () => Promise<Picked>) => Promise<Pick
 
   return async (open) => {
     // The models load while the user chooses.
-    recognizer.warmUp?.();
+    void recognizer.warmUp?.();
     try {
       return await open();
     } catch (error) {

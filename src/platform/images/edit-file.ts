@@ -2,10 +2,11 @@ import { ImageManipulator, type ImageResult, type SaveOptions } from 'expo-image
 import pLimit from 'p-limit';
 
 import { Failure, type StorageFailure } from '@/domain/failure';
+import { shrinkToFit } from '@/domain/image-size';
 
 import { discardTemporary } from '../files/temporary';
 import { explainWriteError } from '../files/write-file';
-import { cropInPixels, shrinkToFit } from './pixels';
+import { cropInPixels } from './pixels';
 import type { ImageEdit } from './types';
 
 interface FileEdit extends ImageEdit, SaveOptions {

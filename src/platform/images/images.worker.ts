@@ -1,9 +1,10 @@
 import { expose } from 'comlink';
 
+import { shrinkToFit } from '@/domain/image-size';
 import { turnSize } from '@/domain/orientation';
 
 import { drawBitmap, withBitmap } from './draw-bitmap';
-import { cropInPixels, greyOf, shrinkToFit } from './pixels';
+import { cropInPixels, greyOf } from './pixels';
 import type { Images } from './types';
 
 expose({

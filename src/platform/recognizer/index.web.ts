@@ -16,7 +16,8 @@ let running: WebWorker<PageWorker> | undefined;
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 export const recognizer: Recognizer = {
-  warmUp: () => void withWorker(() => Promise.resolve()),
+  // A failure shows again when a page is read.
+  warmUp: () => withWorker((worker) => worker.ask((page) => page.whenLoaded()).catch(stop)),
   recognize: (uri, signal) =>
     withWorker((worker) =>
       read(worker, uri, signal).catch(() => {

@@ -1,7 +1,7 @@
 import type { Size } from '@/domain/geometry';
+import { scaleToFit } from '@/domain/image-size';
 import type { GreyImage } from '@/domain/recognition';
 
-import { scaleToFit } from '../../images/pixels';
 import type { ColourImage, Models } from './models';
 
 /** The detector takes only sides that are a multiple of this. */

@@ -2,29 +2,34 @@ import pLimit from 'p-limit';
 
 import { startWorker, WORKER_FOLDER } from '../../web-worker';
 import type { Models } from './models';
-import type { Paddle } from './paddle';
+import type { PaddleWorker } from './paddle.worker';
 import { loadTesseract } from './tesseract';
 
 /** Each set of models takes some 200 MB. */
 const MAX_SETS = 4;
 
-function startModels(): Models {
-  const paddle = startWorker<Paddle>('paddle');
-  const tesseract = loadTesseract({
-    workerPath: `${WORKER_FOLDER}/tesseract.worker.js`,
-    corePath: WORKER_FOLDER,
-    langPath: WORKER_FOLDER,
-  });
+async function startModels(): Promise<Models> {
+  const paddle = startWorker<PaddleWorker>('paddle');
+  const [tesseract] = await Promise.all([
+    loadTesseract({
+      workerPath: `${WORKER_FOLDER}/tesseract.worker.js`,
+      corePath: WORKER_FOLDER,
+      langPath: WORKER_FOLDER,
+    }),
+    paddle.ask((models) => models.whenLoaded()),
+  ]);
   return {
+    ...tesseract,
     detect: (image) => paddle.ask((models) => models.detect(image)),
     readDigits: (line) => paddle.ask((models) => models.readDigits(line)),
-    readHangul: async (line) => (await tesseract).readHangul(line),
   };
 }
 
 /** One set of models for each core. A call goes to the first that is free. */
-export function startModelPool(): Models {
-  const free = Array.from({ length: Math.min(MAX_SETS, navigator.hardwareConcurrency) }, startModels);
+export async function startModelPool(): Promise<Models> {
+  const free = await Promise.all(
+    Array.from({ length: Math.min(MAX_SETS, navigator.hardwareConcurrency) }, startModels),
+  );
   const whenFree = pLimit(free.length);
   const borrow = <Result>(task: (models: Models) => Promise<Result>): Promise<Result> =>
     whenFree(() => {

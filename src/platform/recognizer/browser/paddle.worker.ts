@@ -10,7 +10,12 @@ const paddle = fetch('digits.txt')
   .then((response) => response.text())
   .then((alphabet) => loadPaddle({ detector: 'detector.onnx', reader: 'digits.onnx', alphabet }));
 
+export interface PaddleWorker extends Paddle {
+  whenLoaded(): Promise<void>;
+}
+
 expose({
+  whenLoaded: async () => void (await paddle),
   detect: async (image) => (await paddle).detect(image),
   readDigits: async (line) => (await paddle).readDigits(line),
-} satisfies Paddle);
+} satisfies PaddleWorker);

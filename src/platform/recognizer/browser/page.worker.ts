@@ -16,9 +16,10 @@ const photoOf = (bitmap: ImageBitmap): Photo => ({
 });
 
 const pageWorker = {
+  whenLoaded: async (): Promise<void> => void (await models),
   recognize(uri: string): Promise<TextBox[]> {
-    current = new AbortController();
-    return withBitmap(uri, (bitmap) => readPhoto(models, photoOf(bitmap), current.signal));
+    const { signal } = (current = new AbortController());
+    return withBitmap(uri, async (bitmap) => readPhoto(await models, photoOf(bitmap), signal));
   },
   cancel: (): void => current.abort(),
 };

@@ -31,6 +31,7 @@ const TRIAL_SHAPE = 4.5;
 /** Finds the lines of a photo, any way up, and reads each by itself. */
 export async function readPhoto(models: Models, photo: Photo, signal: AbortSignal): Promise<TextBox[]> {
   const asTaken = await layOut(models, photo, 0);
+  signal.throwIfAborted();
   const turn = await findTurn(models, asTaken);
   const { image, lines } = turn === 0 ? asTaken : await layOut(models, photo, turn);
   const boxes = await pLimit(LINES_AT_ONCE).map(lines, (line) => {
