@@ -5,7 +5,7 @@ import { gapBetween, isRightOf, linesApart, type Spot } from '../layout/spot';
 import type { Sheet } from '../sheet';
 import { SAME_ROW, type Grid, type GridRow } from './grid';
 import type { Heading } from './item-headings';
-import { MAX_ROUNDING } from './sums';
+import { fitOf, MAX_ROUNDING } from './sums';
 
 export interface Item {
   part: Part;
@@ -18,9 +18,14 @@ const OTHER_ROW = 0.75;
 const ROUND_PRICE = 1_000;
 
 /** What the patient paid under each of the headings. A row that is printed empty gives nothing. */
-export function readItems(sheet: Sheet, grid: Grid, headings: readonly Heading[]): Item[] {
+export function readItems(
+  sheet: Sheet,
+  grid: Grid,
+  headings: readonly Heading[],
+  patientTotal: number,
+): Item[] {
   const ordinary = sheet.labels.filter((label) => label.value === 'gridRow');
-  const isReadRight = checkAgainstTotals(grid);
+  const isReadRight = checkAgainstTotals(grid, patientTotal);
   const rows = grid.items.flatMap((row) => {
     const heading = nearest(headings, (each) => offsetOf(each, row));
     if (!heading) return [];
@@ -61,14 +66,17 @@ function isAboveOrBelow(a: Spot, b: Spot): boolean {
   return linesApart(a, b) > SAME_ROW && gapBetween(a, b) < 2;
 }
 
-/** A row's digits are right where its columns add up. Without totals, a clear round price will do. */
-function checkAgainstTotals(grid: Grid): (row: GridRow) => boolean {
-  const { totals } = grid;
+/** A row's digits are right where the rows add up. Failing that, a clear round price that fits the totals will do. */
+function checkAgainstTotals(grid: Grid, patientTotal: number): (row: GridRow) => boolean {
+  const allUninsured = grid.totals?.uninsured ?? 0;
+  const owed = sumBy(grid.items, (row) => row.copayment + row.uninsured);
   const copaymentsAddUp = Math.abs(shortfallOf(grid, 'copayment')) <= MAX_ROUNDING;
-  const uninsuredAddUp = shortfallOf(grid, 'uninsured') === 0;
+  const shortfall = shortfallOf(grid, 'uninsured');
+  const fitsTotals = allUninsured === 0 || (grid.addsUp && shortfall >= ROUND_PRICE);
   return ({ first, copayment, uninsured }) => {
+    if (fitOf(patientTotal, [owed]) && uninsured % ROUND_PRICE === 0) return true;
     if (copayment > 0 && !copaymentsAddUp) return false;
-    if (uninsuredAddUp || uninsured === 0 || uninsured === totals?.uninsured) return true;
-    return !totals?.uninsured && !first.isDoubtful && uninsured % ROUND_PRICE === 0;
+    if (shortfall === 0 || uninsured === 0 || uninsured === allUninsured) return true;
+    return fitsTotals && !first.isDoubtful && uninsured % ROUND_PRICE === 0;
   };
 }

@@ -172,6 +172,16 @@ describe('parts', () => {
     ],
     ['an item under another of its names', { item: '독감 백신' }, [excluded(20_000, '예방접종')]],
     ['rounding of what was already paid', { ...odd, alreadyPaid: '39,500', paid: '0' }, [notPaid(40, '')]],
+    [
+      'an item whose column has a misread sum',
+      { item: '제증명료', sums: '19,500 | 45,500 | 90,000' },
+      [excluded(20_000, '제증명')],
+    ],
+    [
+      'an item though another in its column is unread',
+      { item: '제증명료', extra: '3,000' },
+      [excluded(3_000, '제증명')],
+    ],
     ['rounding', odd, [notPaid(40, '')]],
     [
       'a discount and rounding',

@@ -39,7 +39,7 @@ export function readMoney(
   const grid = bill?.grid ?? priceList(sheet);
   // A medicine bag's notes on its drugs are level with amounts that are not theirs.
   const headings = form === 'hospitalReceipt' ? findHeadings(sheet, grid, excludedWords, roomDays) : [];
-  const items = readItems(sheet, grid, headings);
+  const items = readItems(sheet, grid, headings, total.value);
   const sure = items.filter((item) => item.isSure).map((item) => item.part);
   const proposed = sumBy([...sure, ...notPaid], (part) => part.amount) <= total.value ? sure : [];
   // An item or a discount that is seen but left out would be claimed in full, so the user has to look.

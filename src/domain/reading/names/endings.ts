@@ -22,7 +22,7 @@ const LONGEST_TRAILER = 6;
 const TRAILER_COST = 0.3;
 const PARTICLE = /^[은는을를에]/;
 const HALF_KINDS = [
-  [/(?<=..)(?:[약악] ?[가-힣]?|\S ?국)$/, PHARMACY],
+  [/(?<=..)(?:약(?: ?\S){0,3}|악 ?\S|\S ?국)$/, PHARMACY],
   [/(?<=..)병(?: ?[가-힣]){0,3}$/, HOSPITAL],
   [/(?<=..)의 ?[가-힣]$/, CLINIC],
 ] as const;
