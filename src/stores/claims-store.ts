@@ -4,7 +4,7 @@ import { caseMatcher } from '@/domain/cases/search';
 import { statusOf, type CaseStatus, type CaseSummary } from '@/domain/cases/summary';
 import { estimateYear, type Estimate } from '@/domain/claims/estimate';
 import { planYearOf } from '@/domain/claims/plan-year';
-import { maxBy, sortBy, unique } from '@/domain/collections';
+import { sortBy, unique } from '@/domain/collections';
 import { openDeadlines, urgencyOf, type CaseDeadline } from '@/domain/deadlines/deadline';
 import type { Case } from '@/domain/model/case';
 import type { Ledger } from '@/domain/model/ledger';
@@ -39,15 +39,22 @@ export class ClaimsStore {
 
   /** The plan year on show. Until one is chosen: this year, or while that is empty the latest with cases. */
   get year(): number {
-    const latest = maxBy(this.ledger.current.cases.values(), (each) => each.serviceDate);
-    return this.chosenYear ?? planYearOf(this.ledger.current, latest?.serviceDate ?? this.clock.today);
+    if (this.chosenYear !== null) return this.chosenYear;
+    return this.yearsWithCases.length > 0 ? Math.max(...this.yearsWithCases) : this.thisYear;
   }
 
   /** The years worth choosing from, latest first. */
   get years(): number[] {
+    return sortBy(unique([this.year, this.thisYear, ...this.yearsWithCases]), (year) => -year);
+  }
+
+  private get thisYear(): number {
+    return planYearOf(this.ledger.current, this.clock.today);
+  }
+
+  private get yearsWithCases(): number[] {
     const { current } = this.ledger;
-    const dates = [this.clock.today, ...Array.from(current.cases.values(), (each) => each.serviceDate)];
-    return sortBy(unique([this.year, ...dates.map((date) => planYearOf(current, date))]), (year) => -year);
+    return unique(Array.from(current.cases.values(), (each) => planYearOf(current, each.serviceDate)));
   }
 
   showYear(year: number): void {

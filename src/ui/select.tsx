@@ -14,7 +14,9 @@ import { Touchable } from './touchable';
 
 interface SelectProps<Value> extends Pick<TextProps, 'variant'> {
   label: string;
-  choices: readonly (Choice<Value> & { detail?: string })[];
+  choices: readonly Choice<Value>[];
+  /** A second line for each choice in the sheet. */
+  detailOf?(value: Value): string;
   value: Value;
   onChange(value: Value): void;
 }
@@ -23,6 +25,7 @@ interface SelectProps<Value> extends Pick<TextProps, 'variant'> {
 export function Select<Value>({
   label,
   choices,
+  detailOf,
   value,
   onChange,
   variant = 'label',
@@ -53,7 +56,7 @@ export function Select<Value>({
               <ListRow
                 key={String(choice.value)}
                 title={choice.label}
-                detail={choice.detail}
+                detail={detailOf?.(choice.value)}
                 trailing={choice === chosen && <Icon glyph={Check} color="accent" />}
                 onPress={() => choose(choice)}
               />

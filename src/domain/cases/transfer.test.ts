@@ -35,7 +35,7 @@ test('a merge across people and years names the stranger, and shifts the estimat
 
   const { change, stranger } = transferOf({ summary: caseOf(data, theirs) }, caseOf(data, mine));
   expect(stranger).toBe(theirs);
-  expect(estimateShift(before, data.apply(change).ledger, TODAY)).toEqual({ from: 40_000, to: 50_000 });
+  expect(estimateShift(before, data.apply(change).ledger)).toEqual({ from: 40_000, to: 50_000 });
   expect(mismatchesOf(theirs, caseOf(data, mine))).toEqual(['date', 'patient']);
 });
 

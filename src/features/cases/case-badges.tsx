@@ -17,6 +17,9 @@ import { useAttempt } from '@/ui/use-attempt';
 import { MaskBadge } from '../page/mask-badge';
 import { useApp } from '../shell/use-app';
 
+/** A card that flies past in a scroll is gone before its pages are read. */
+const LOAD_PAGES_AFTER_MS = 150;
+
 const STATUS_LOOKS = {
   draft: { tone: 'neutral' },
   ready: { tone: 'accent' },
@@ -59,7 +62,11 @@ const ExposureBadge = observer(function ExposureBadge({
 }: Pick<CaseSummary, 'documents'>): ReactNode {
   const { pages } = useApp();
   const attempt = useAttempt();
-  useEffect(() => void attempt(() => pages.load(documents.map(({ id }) => id))), [attempt, pages, documents]);
+  useEffect(() => {
+    const load = (): void => void attempt(() => pages.load(documents.map(({ id }) => id)));
+    const timer = setTimeout(load, LOAD_PAGES_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [attempt, pages, documents]);
 
   const states = documents.map(({ id, type }) => {
     const page = pages.get(id);

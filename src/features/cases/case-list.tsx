@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { observable } from 'mobx';
+import { compareStructural, observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,6 +49,7 @@ export const CaseList = observer(function CaseList({ drag, onMenu }: CaseListPro
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
+        itemsAreEqual={compareStructural}
         recycleItems
         alwaysRender={alwaysRender}
         estimatedItemSize={112}

@@ -34,7 +34,7 @@ type Confirmation = Parameters<Dialog['confirm']>[0];
 type Deed = keyof typeof caseActionsText.en.done;
 
 export function useCaseActions(): CaseActions {
-  const { ledger, clock } = useApp();
+  const { ledger } = useApp();
   const dialog = useDialog();
   const names = useNames();
   const text = useText(caseActionsText);
@@ -50,7 +50,7 @@ export function useCaseActions(): CaseActions {
       if (!(await dialog.confirm(confirmation))) return;
     }
     const undoMessage = (before: Ledger, after: Ledger): string => {
-      const { from, to } = estimateShift(before, after, clock.today);
+      const { from, to } = estimateShift(before, after);
       if (from !== to) return `${text.done[deed]}\n${text.estimateChanged(won(from), won(to))}`;
       return deed === 'merge' ? `${text.done.merge}\n${text.estimateUnchanged}` : text.done[deed];
     };

@@ -16,16 +16,17 @@ export const YearSelector = observer(function YearSelector({
   const { claims, ledger } = useApp();
   const text = useText(estimateText);
   const format = useText(formats);
-  const choices = claims.years.map((year) => {
+  const periodOf = (year: number): string => {
     const { first, last } = planYearPeriod(ledger.current, year);
-    return { value: year, label: text.year(year), detail: `${format.date(first)} – ${format.date(last)}` };
-  });
+    return `${format.date(first)} – ${format.date(last)}`;
+  };
 
   return (
     <Select
       variant={variant}
       label={text.planYear}
-      choices={choices}
+      choices={claims.years.map((year) => ({ value: year, label: text.year(year) }))}
+      detailOf={periodOf}
       value={claims.year}
       onChange={(year) => claims.showYear(year)}
     />
