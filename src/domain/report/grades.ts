@@ -1,4 +1,5 @@
 import { sumBy } from '../collections';
+import { scaleToFit } from '../image-size';
 import type { ImageToExport } from '../model/page';
 
 /** The smaller of the two megabytes, so that a file passes whichever a portal means. */
@@ -39,7 +40,8 @@ const PIXEL_EXPONENT = 0.9;
 
 /** A cautious estimate, made without decoding the image. */
 export function bytesAt(grade: Grade, { width, height, bytes, fewestBytes }: WeighedImage): number {
-  const estimate = bytes * grade.share * Math.min(1, grade.maxPixels / (width * height)) ** PIXEL_EXPONENT;
+  const pixelsLeft = Math.min(1, scaleToFit({ width, height }, grade.maxPixels)) ** 2;
+  const estimate = bytes * grade.share * pixelsLeft ** PIXEL_EXPONENT;
   if (fewestBytes === undefined) return estimate;
   return grade === LOWEST_LEGIBLE ? fewestBytes : Math.max(fewestBytes, estimate);
 }

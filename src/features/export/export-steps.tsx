@@ -45,10 +45,10 @@ export const ExportSteps = observer(function ExportSteps({
 
   const write = async (): Promise<void> => {
     close();
-    const written = await progress.during(
-      text.generating,
-      pagesOf(store.claim).length,
-      (signal, onProgress) => store.write({ words, signal, onProgress }),
+    // The cover is the last step.
+    const steps = pagesOf(store.claim).length + 1;
+    const written = await progress.during(text.generating, steps, (signal, onProgress) =>
+      store.write({ words, signal, onProgress }),
     );
     if (Array.isArray(written)) {
       onStep(written);

@@ -5,49 +5,40 @@ import type { ClaimCase } from '../claim';
 import { reasonsOf } from '../reasons';
 import { figureCells } from './figure-cells';
 import { LAST_COLUMN } from './people-table';
-import { cell, TABLE, tableRow, together, type Block, type LongTable } from './table';
+import { cell, linesIn, TABLE, tableRow, together, type Block, type LongTable } from './table';
 import type { CoverWords } from './words';
 
-const WIDTHS = { number: 36, date: 88, patient: 60 };
-/** A longer name gets as much room as the institutions. */
-const SHORT_NAME = 12;
+const WIDTHS = { number: 36, patient: 60, date: 88 };
+const MOST_LINES_FOR_A_NAME = 3;
 
 /** A row for each case. `firstPage` is the number of the page that follows the cover. */
 export function casesTable(cases: readonly ClaimCase[], firstPage: number, words: CoverWords): LongTable {
   const figures = figureCells(cases, words);
-  const forNames =
-    TABLE.width - sumBy([WIDTHS.number, WIDTHS.date, ...figures.widths, LAST_COLUMN], (width) => width);
-  const patient = cases.some(({ person }) => person.label.length > SHORT_NAME)
-    ? forNames / 2
-    : WIDTHS.patient;
-  const widths = [WIDTHS.number, patient, WIDTHS.date, forNames - patient, ...figures.widths, LAST_COLUMN];
+  const before = [WIDTHS.number, WIDTHS.patient, WIDTHS.date];
+  const after = [...figures.widths, LAST_COLUMN];
+  const forInstitutions = TABLE.width - sumBy([...before, ...after], (width) => width);
+  const widths = [...before, forInstitutions, ...after];
 
   let nextPage = firstPage;
   const caseRow = (each: ClaimCase): Block => {
-    const pages = pageRange(nextPage, each.pages.length);
-    nextPage += each.pages.length;
-    const names = [String(each.number), words.patient(each.person.label), each.serviceDate].map((text) =>
-      cell(text, 'centred'),
-    );
+    const patient = namesIn(WIDTHS.patient, words.column.patient, [words.patient(each.person.label)]);
+    const institutions = namesIn(forInstitutions, words.column.institutions, institutionsOf(each.documents));
     const row = tableRow(widths, [
-      ...names,
-      { lines: institutionsOf(each.documents) },
+      cell(String(each.number), 'centred'),
+      { lines: patient.lines, look: 'centred' },
+      cell(each.serviceDate, 'centred'),
+      { lines: institutions.lines },
       ...figures.of([each]),
-      cell(pages, 'amount'),
+      cell(pageRange(nextPage, each.pages.length), 'amount'),
     ]);
-    const lines = remarksOn(each, words);
-    if (lines.length === 0) return row;
-    return together([
-      row,
-      tableRow(
-        widths,
-        [
-          { lines: [], span: 3 },
-          { lines, look: 'remark', span: widths.length - 3 },
-        ],
-        'continued',
-      ),
-    ]);
+    nextPage += each.pages.length;
+
+    const lines = [...patient.inFull, ...institutions.inFull, ...remarksOn(each, words)];
+    const remarks: Cell[] = [
+      { lines: [], span: before.length },
+      { lines, look: 'remark', span: after.length + 1 },
+    ];
+    return lines.length > 0 ? together([row, tableRow(widths, remarks, 'continued')]) : row;
   };
   const totalRow = (label: string, counted: readonly ClaimCase[], look: string): Block =>
     tableRow(
@@ -73,6 +64,19 @@ export function casesTable(cases: readonly ClaimCase[], firstPage: number, words
     ]),
     // The total never stands alone on a page.
     rows: [...rows.slice(0, -1), together([...rows.slice(-1), totalRow(words.total, cases, 'total')])],
+  };
+}
+
+/** A name too long for its column is cut short there, and given in full under the row. */
+function namesIn(
+  column: number,
+  heading: string,
+  names: readonly string[],
+): { lines: string[]; inFull: string[] } {
+  const isLong = (name: string): boolean => linesIn(name, column) > MOST_LINES_FOR_A_NAME;
+  return {
+    lines: names.map((name) => (isLong(name) ? `${[...name].slice(0, 3).join('')}…` : name)),
+    inFull: names.filter(isLong).map((name) => `${heading}: ${name}`),
   };
 }
 

@@ -44,9 +44,9 @@ export function columnFor(text: string): number {
   return Math.ceil(sumBy(text, emsOf) * TABLE.fontSize) + 2 * TABLE.paddingX;
 }
 
-export function linesIn(text: string, width: number): number {
+export function linesIn(text: string, column: number): number {
   const ems = sumBy(text, emsOf);
-  const perLine = width / TABLE.fontSize;
+  const perLine = (column - 2 * TABLE.paddingX) / TABLE.fontSize;
   // A line that wraps loses up to a character at its end.
   return ems <= perLine ? 1 : Math.ceil(ems / Math.max(1, Math.floor(perLine)));
 }
@@ -56,7 +56,7 @@ export function tableRow(widths: readonly number[], cells: readonly Cell[], look
   let column = 0;
   let tallest = 1;
   const tags = cells.map(({ lines, look: cellLook = '', span = 1 }) => {
-    const width = sumBy(widths.slice(column, (column += span)), (each) => each) - 2 * TABLE.paddingX;
+    const width = sumBy(widths.slice(column, (column += span)), (each) => each);
     tallest = Math.max(
       tallest,
       sumBy(lines, (line) => (cellLook.endsWith('amount') ? 1 : linesIn(line, width))),
