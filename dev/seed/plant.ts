@@ -5,7 +5,7 @@ import { groupBy } from '@/domain/collections';
 import type { StoredData } from './stored-data';
 
 /** The browser's SQLite keeps a database in one of a pool of files, after a header that names it. */
-const POOL = { folder: 'expo-sqlite', headerBytes: 4096, databaseName: 'claims.db\0' };
+export const POOL = { folder: 'expo-sqlite', headerBytes: 4096, databaseName: 'claims.db\0' };
 
 /** The browser closes its connection on a message of more than 100 MB. */
 const PIECE_BYTES = 16_000_000;
