@@ -55,3 +55,23 @@ test('a damaged database is left as it is, and its photos can be reviewed again'
   await page.getByRole('button', { name: 'OK' }).click();
   await expect(page.getByText(/1 .*waiting/)).toBeVisible();
 });
+
+test('a change that does not fit says that storage is full, and works once there is room', async ({
+  page,
+  openWith,
+  server,
+}) => {
+  const builder = new LedgerBuilder();
+  builder.add();
+  await openWith(builder);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
+  const later = page.getByRole('button', { name: 'Later' });
+  await later.click();
+  await expect(page.getByText('Storage is full')).toBeVisible();
+
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+  await page.getByRole('button', { name: 'OK' }).click();
+  await later.click();
+  await expect(later).toBeHidden();
+});

@@ -3,6 +3,8 @@ import pLimit from 'p-limit';
 
 import { Failure, type StorageFailure } from '@/domain/failure';
 
+import { FULL_DISK } from './full-disk';
+
 export type Connection = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
 
 /** More statements for the same transaction, which stand or fall with it. */
@@ -45,13 +47,13 @@ export class Database {
         const result = await task(sql);
         await sql.execAsync('COMMIT');
         return result;
-      } catch (cause) {
+      } catch (error) {
         // SQLite rolls back by itself on a full disk, and a second ROLLBACK would hide that error.
         if (await this.connection.isInTransactionAsync()) await sql.execAsync('ROLLBACK');
-        throw String(cause).includes('disk is full')
-          ? new Failure<StorageFailure>('storageFull', { cause })
-          : cause;
+        throw error;
       }
+    }).catch((cause: unknown) => {
+      throw FULL_DISK.test(String(cause)) ? new Failure<StorageFailure>('storageFull', { cause }) : cause;
     });
   }
 

@@ -32,7 +32,8 @@ export const backupText = defineMessages({
   ko: {
     title: '백업하기',
     lead: '모든 기록을 잠긴 파일 하나에 담아요',
-    about: '청구 건, 규정, 사진이 들어가고 가리기 전 원본도 포함돼요. 이 기기가 아닌 곳에 보관해 주세요.',
+    about:
+      '청구 건, 지원 기준, 사진이 들어가고 가리기 전 원본도 포함돼요. 이 기기가 아닌 곳에 보관해 주세요.',
     passphrase: '백업 암호',
     passphraseHint: `${MIN_PASSPHRASE_LENGTH}자 이상으로 정해 주세요. 서로 관계없는 단어 몇 개를 이으면 좋아요.`,
     tooShort: `${MIN_PASSPHRASE_LENGTH}자 이상 입력해 주세요.`,

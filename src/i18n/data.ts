@@ -15,6 +15,7 @@ export const dataText = defineMessages({
         'Every receipt, case, person, rule and reminder on this device will be deleted. Only a backup file can bring them back.',
       action: 'Delete everything',
     },
+    deleting: 'Deleting all data',
     deleted: { title: 'All data was deleted', message: 'Backups and PDFs that you saved elsewhere remain.' },
     deleteFailed: {
       title: 'Deleting did not finish',
@@ -44,9 +45,10 @@ export const dataText = defineMessages({
     confirmDeleteAll: {
       title: '모든 데이터를 삭제할까요?',
       message:
-        '이 기기의 영수증, 청구 건, 가족, 규정, 알림이 모두 지워져요. 백업 파일이 없으면 되돌릴 수 없어요.',
+        '이 기기의 영수증, 청구 건, 가족, 지원 기준, 알림이 모두 지워져요. 백업 파일이 없으면 되돌릴 수 없어요.',
       action: '모두 삭제',
     },
+    deleting: '데이터를 삭제하고 있어요',
     deleted: { title: '모든 데이터를 삭제했어요', message: '다른 곳에 저장한 백업과 PDF는 그대로 있어요.' },
     deleteFailed: {
       title: '삭제를 끝내지 못했어요',
@@ -56,7 +58,7 @@ export const dataText = defineMessages({
     confirmStartOver: {
       title: '사진으로 다시 시작할까요?',
       message:
-        '남아 있는 사진을 다시 읽어서 하나씩 확인해요. 청구 건, 가린 부분, 규정, 제출 내역은 사라져요.',
+        '남아 있는 사진을 다시 읽어서 하나씩 확인해요. 청구 건, 가린 부분, 지원 기준, 제출 내역은 사라져요.',
       action: '다시 시작',
     },
     gathering: '사진을 모으고 있어요',

@@ -92,7 +92,7 @@ export const restoreText = defineMessages({
     },
     replaces: (documents) => ({
       title: `이 기기의 서류 ${documents}장이 백업 내용으로 바뀌어요`,
-      message: '백업에 없는 것은 가족과 규정까지 모두 지워져요.',
+      message: '백업에 없는 것은 가족과 지원 기준까지 모두 지워져요.',
     }),
     replacesUnreadable: {
       title: '열 수 없는 데이터가 백업 내용으로 바뀌어요',
@@ -102,7 +102,7 @@ export const restoreText = defineMessages({
     restore: '복원하기',
     restoring: '백업을 복원하고 있어요',
     endings: {
-      done: { title: '백업을 복원했어요', message: '청구 건, 규정, 사진이 돌아왔어요.' },
+      done: { title: '백업을 복원했어요', message: '청구 건, 지원 기준, 사진이 돌아왔어요.' },
       storageFull: {
         title: '저장 공간이 부족해요',
         message: '백업을 복원하지 못했어요. 기기의 공간을 비운 뒤 다시 시도해 주세요.',

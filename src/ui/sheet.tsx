@@ -16,9 +16,12 @@ import { column, radius, space, useColors } from './theme';
 
 const RISE = 80;
 
+const stayOpen = (): void => {};
+
 interface SheetProps {
   title: string;
-  onClose(): void;
+  /** Left out for work that cannot be cancelled. */
+  onClose?(): void;
   /** Buttons that stay in view while the content scrolls. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -40,7 +43,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
     paddingBottom: insets.bottom + space.md,
   };
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose ?? stayOpen}>
       <Animated.View
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
@@ -50,7 +53,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
         <Animated.View style={[column, styles.sheet, frame, rise]}>
           <Row spread style={styles.bar}>
             <Heading>{title}</Heading>
-            <IconButton label={text.close} icon={X} color="inkSoft" onPress={onClose} />
+            {onClose && <IconButton label={text.close} icon={X} color="inkSoft" onPress={onClose} />}
           </Row>
           {children && (
             <ScrollView

@@ -23,6 +23,7 @@ export const DataSection = observer(function DataSection(): ReactNode {
   const { lastBackupAt } = useApp().ledger.current.settings;
   const text = useText(dataText);
   const format = useText(formats);
+  const deleteAll = useDeleteAll();
   return (
     <Stack gap="sm">
       <Heading>{text.title}</Heading>
@@ -40,8 +41,9 @@ export const DataSection = observer(function DataSection(): ReactNode {
           title={text.checkDevice}
           onPress={() => router.navigate('/settings/check')}
         />
-        <ListRow destructive icon={Trash} title={text.deleteAll} trailing={null} onPress={useDeleteAll()} />
+        <ListRow destructive icon={Trash} title={text.deleteAll} trailing={null} onPress={deleteAll.run} />
       </Card>
+      {deleteAll.sheet}
     </Stack>
   );
 });

@@ -47,7 +47,8 @@ export function StartProblemScreen({ problem }: { problem: StartProblem }): Reac
         <>
           <Button {...restore} />
           <StartOverButton />
-          <Button kind="danger" label={text.deleteAll} onPress={deleteAll} />
+          <Button kind="danger" label={text.deleteAll} onPress={deleteAll.run} />
+          {deleteAll.sheet}
         </>
       )}
     </MessageScreen>
