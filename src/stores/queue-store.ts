@@ -63,7 +63,7 @@ export class QueueStore {
       show: action,
     });
     this.reader = new QueueReader(platform, {
-      pages: () => [...this.remaining, ...this.drafts].flatMap(({ id }) => stores.pages.get(id) ?? []),
+      pages: () => this.toRead().flatMap(({ id }) => stores.pages.get(id) ?? []),
       options: () => ({
         today: stores.clock.today,
         excludedWords: stores.ledger.current.settings.excludedWords,
@@ -173,6 +173,11 @@ export class QueueStore {
       );
       this.show(relinked, gone);
     });
+  }
+
+  /** Until an import has stored all of its pages, only the first that the user will see may slow it. */
+  private toRead(): Draft[] {
+    return this.importing ? this.remaining.slice(0, 1) : [...this.remaining, ...this.drafts];
   }
 
   private addPage(image: Jpeg, source: PageSource): Promise<string> {
