@@ -50,7 +50,12 @@ export interface PaperMarks {
   /** What the bill says was paid before it was issued. */
   alreadyPaid?: number;
   /** The values before the user confirmed them. They show what was corrected, and match a second photo. */
-  asRead?: { institutionName: string | null; treatmentDate: IsoDate | null; patientPaid: number | null };
+  asRead?: {
+    institutionName: string | null;
+    isNameDoubtful?: boolean;
+    treatmentDate: IsoDate | null;
+    patientPaid: number | null;
+  };
 }
 
 /** A saved paper. Its image is the page with the same id. */

@@ -41,6 +41,15 @@ test.each([
     { imageHash: PHOTO, treatmentDate: '2025-03-17' },
     undefined,
   ],
+  [
+    'another photo whose name was hard to read',
+    {},
+    marked(
+      { asRead: { institutionName: '세몸내과의원', isNameDoubtful: true } },
+      { institutionName: '세몸내과의원' },
+    ),
+    'sameReceipt',
+  ],
   ['the same amount a week later', {}, { treatmentDate: '2025-03-17' }, undefined],
   [
     'a daily serial that comes again',

@@ -82,5 +82,10 @@ function matchIssuer(a: PaperSoFar, b: PaperSoFar): Match {
   const fromEnd = ({ institutionName }: PaperSoFar) => [...institutionName.replace(/\s/g, '')].reverse();
   const other = fromEnd(b);
   const misread = fromEnd(a).filter((syllable, at) => syllable !== (other[at] ?? syllable));
-  return misread.length <= 1 ? 'same' : 'different';
+  if (misread.length <= 1) return 'same';
+  return a.institutionKind === b.institutionKind && [a, b].some(hasShakyName) ? 'unknown' : 'different';
+}
+
+function hasShakyName({ institutionName, marks: { asRead } }: PaperSoFar): boolean {
+  return Boolean(asRead?.isNameDoubtful) && institutionName === asRead?.institutionName;
 }

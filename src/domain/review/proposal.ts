@@ -38,6 +38,7 @@ export function propose(ledger: Ledger, reading: Reading | null): Proposal {
 function marksOf({ marks, fields }: Reading): PaperMarks {
   const asRead = {
     institutionName: fields.institutionName.value,
+    isNameDoubtful: fields.institutionName.doubt !== null,
     treatmentDate: fields.treatmentDate.value,
     patientPaid: fields.patientPaid.value,
   };
