@@ -11,7 +11,7 @@ import { alignWord, syllablesOf } from '../text/hangul';
 import type { Form } from './form';
 import { judged, type Verdict } from './verdict';
 
-const WEIGHTS = { place: 2, ending: 3, copy: 1, clarity: 0.5 };
+const WEIGHTS = { place: 2, ending: 3, guess: -2, copy: 1, clarity: 0.5 };
 /** The address and the owner stand this near. */
 const LINES_AROUND = 3;
 /** In syllables: an ending that needed more mending than this is a guess. */
@@ -45,6 +45,7 @@ function scoreOf(name: Name, all: readonly Name[]): number {
   return (
     WEIGHTS.place * Number(isInPlace) +
     WEIGHTS.ending * Number(name.endsWell) +
+    WEIGHTS.guess * Number(name.mending > SLIGHT_MENDING) +
     WEIGHTS.copy * copiesOf(name, all) +
     WEIGHTS.clarity * Number(isClear(name))
   );

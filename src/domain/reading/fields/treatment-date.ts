@@ -111,5 +111,5 @@ function startsPeriod({ row, end }: PaperDate): boolean {
 
 /** It comes after "~" or before 까지 (until). */
 function endsPeriod({ row, start, end }: PaperDate): boolean {
-  return /~\s*$/.test(row.text.slice(0, start)) || /^[일.\s]*까지/.test(row.text.slice(end));
+  return /~ ?$/.test(row.text.slice(0, start)) || /^[일.\s]*까/.test(row.text.slice(end));
 }

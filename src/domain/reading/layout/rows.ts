@@ -35,7 +35,6 @@ const SURE_CONFIDENCE = 0.8;
 const SAME_LINE = 0.45;
 const CELL_GAP = 1.2;
 const LETTER_SPACING = 3;
-const OVERLAP = 0.25;
 /** A step up or down counts this many times as much as a gap, in choosing which line a box carries on. */
 const STEP_COST = 8;
 /** Digits, Latin letters and spaces, against a Hangul syllable. */
@@ -93,18 +92,12 @@ export function toRow(line: readonly LevelBox[]): Row {
       y,
       height,
     };
-    if (previous && sharesCharacter(previous, piece)) row.text = row.text.slice(0, -1);
-    else if (previous) row.text += isSameCell(previous, piece) ? ' ' : '\t';
+    if (previous) row.text += isSameCell(previous, piece) ? ' ' : '\t';
     piece.start = row.text.length;
     row.text += piece.text;
     row.pieces.push((previous = piece));
   }
   return row;
-}
-
-/** A character that lies in two overlapping boxes is read in both. */
-function sharesCharacter(a: Piece, b: Piece): boolean {
-  return a.right - b.left > OVERLAP * b.height && a.text.slice(-1) === b.text.slice(0, 1);
 }
 
 function isSameCell(a: Piece, b: Piece): boolean {

@@ -14,6 +14,7 @@ const LATIN_LOOK_ALIKES: Record<string, string> = { 0: 'O', 5: 'S', 8: 'B' };
 export function withoutSpecks(text: string): string {
   return text
     .replace(SEAL_MARK, '')
+    .replace(/^(\([가-힣])[^가-힣)]/, '$1)')
     .replace(/(\([가-힣 ]+\))|[^가-힣A-Za-z0-9&]/g, (_, bracketed: string | undefined) => bracketed ?? ' ')
     .replace(/^\s*[\dIl]\s|\s[\dA-Za-z\s]+$|\d+\s*$/g, '')
     .replace(/\s+/g, ' ')

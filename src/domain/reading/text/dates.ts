@@ -6,9 +6,10 @@ import { differingPlaces } from './digits';
 const BREAK = '(?:\\s*[^\\d\\s]{1,2}\\s*|\\s+)';
 
 const SPELLINGS = [
-  `(20\\d\\d)${BREAK}(\\d\\d?)(?! ?년)${BREAK}(\\d\\d?)`, // 2024-03-09, 2024. 3. 9., 2024년 03월 09일
+  `(20\\d\\d)${BREAK}(\\d\\d?)(?! ?년)${BREAK}(?:0(?=0))?(\\d\\d?)`, // 2024-03-09, 2024. 3. 9., 2024년 03월 09일
   '(20\\d\\d)[-.]?(\\d\\d)[-.]?(\\d\\d)(?!\\d|\\s?-\\s?(?!20\\d{6})\\d)', // 20240309, with no serial after it
   '([0-3]\\d) ?[-.,/년] ?(\\d\\d?) ?[-.,/월] ?(\\d\\d?)(?!\\d)', // 24.03.09
+  '([0-3]\\d)[ .,]?(\\d\\d)[ .,]?(\\d\\d)(?= ?[부까])', // the same with a dot lost, before "from" or "until"
 ];
 const DATE = new RegExp(`(?<!\\d)(?:${SPELLINGS.join('|')})`, 'g');
 
