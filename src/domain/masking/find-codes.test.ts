@@ -12,17 +12,20 @@ function expectOutlined(regions, code) {
   expect(regions[0].width).toBeLessThan(1.7 * code.width);
 }
 
-test.each([2, 11])(
-  'outlines the code, and not the seal, of badly photographed prescription %i',
+test.each([2, 11, 35])(
+  'outlines the code, and not the seal or the table, of badly photographed prescription %i',
   async (seed) => {
     const { jpeg, codes } = await photograph(makePaper('prescription', { seed }), { longSide: 1200 });
     expectOutlined(await codesIn(jpeg), codes[0]);
   },
 );
 
-test('outlines a faded code', async () => {
+test.each([
+  ['faded', 0.55, 115],
+  ['dimly lit', 0.25, 0],
+])('outlines a %s code', async (_, contrast, lift) => {
   const { jpeg, codes } = await scan(makePaper('prescription'), { longSide: 1400 });
-  expectOutlined(await codesIn(await sharp(jpeg).linear(0.55, 115).toBuffer()), codes[0]);
+  expectOutlined(await codesIn(await sharp(jpeg).linear(contrast, lift).toBuffer()), codes[0]);
 });
 
 test.each([14, 35, 90])('outlines a coarse code of %i mm', async (side) => {

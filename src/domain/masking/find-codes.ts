@@ -12,6 +12,8 @@ const STEPS = 12;
 /** A step in tiles: larger for the coarse modules of a close-up. */
 const STEP_SIZES = [1, 2, 3, 4, 6, 8, 12];
 const MARGIN_TILES = 3;
+/** A stacked bar code, with its margin, is up to about three times as wide as it is high. */
+const MAX_ELONGATION = 3.7;
 
 /** The least that a window has of each measure when it lies on a code. */
 interface Look {
@@ -111,8 +113,10 @@ function findPatterns(map: InkMap, look: Look, step: number): Rect[] {
 
 /** The grain of a table or a cloth runs on along the edge of the photo. */
 function isBackground({ x, y, width, height }: Rect, page: Size): boolean {
-  const isAtEdge = x < 0 || y < 0 || x + width > page.width || y + height > page.height;
-  return isAtEdge && Math.max(width, height) > Math.min(page.width, page.height) / 2;
+  const isAtEdge = Math.min(x, y, page.width - x - width, page.height - y - height) < MARGIN_TILES;
+  const length = Math.max(width, height);
+  const isBand = length > MAX_ELONGATION * Math.min(width, height);
+  return isAtEdge && (isBand || length > Math.min(page.width, page.height) / 2);
 }
 
 function mergeOverlapping(merged: Rect[], area: Rect): Rect[] {

@@ -3,6 +3,8 @@ import type { GreyImage } from '../recognition';
 
 /** The side, in tiles, of the blocks in which the paper's own brightness is taken. */
 const BLOCK = 6;
+/** Of 255. Against anything darker, such as a black table, the sensor's grain would count as strong edges. */
+const DIMMEST_PAPER = 90;
 
 /** The mean over a rectangle of tiles. */
 export type Mean = (x: number, y: number, width: number, height: number) => number;
@@ -81,11 +83,12 @@ export function measureInk(grey: GreyImage, side: number): InkMap {
   const tiles = { width: Math.floor(grey.width / side), height: Math.floor(grey.height / side) };
   const { light, across, down } = sumTiles(grey, tiles, side);
   const paperAt = paperLight(light, tiles);
-  const share = (sums: Uint32Array, x: number, y: number) => (sums[y * tiles.width + x] ?? 0) / paperAt(x, y);
+  const share = (sums: Uint32Array, x: number, y: number, dimmest = 0) =>
+    (sums[y * tiles.width + x] ?? 0) / Math.max(dimmest * side * side, paperAt(x, y));
   return {
     ...tiles,
     ink: meansOf(tiles, (x, y) => 1 - share(light, x, y)),
-    edgesAcross: meansOf(tiles, (x, y) => share(across, x, y)),
-    edgesDown: meansOf(tiles, (x, y) => share(down, x, y)),
+    edgesAcross: meansOf(tiles, (x, y) => share(across, x, y, DIMMEST_PAPER)),
+    edgesDown: meansOf(tiles, (x, y) => share(down, x, y, DIMMEST_PAPER)),
   };
 }
