@@ -4,14 +4,19 @@ import { StyleSheet } from 'react-native';
 import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
 
+import { fitOnOneLine } from './font';
 import { Row } from './layout';
 import { Text, type TextProps } from './text';
+import { typography } from './theme';
 
 /** An amount in won, in even-width digits. */
 export function Amount({ won, style, ...props }: TextProps & { won: number }): ReactNode {
+  const text = useText(formats).won(won);
+  // With large text the big figure would break between two digits, and read as another amount.
+  const fit = props.variant === 'figure' ? fitOnOneLine(text, typography.figure) : {};
   return (
-    <Text variant="strong" style={[styles.digits, style]} {...props}>
-      {useText(formats).won(won)}
+    <Text variant="strong" {...fit} style={[styles.digits, fit.style, style]} {...props}>
+      {text}
     </Text>
   );
 }
