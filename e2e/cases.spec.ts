@@ -96,6 +96,28 @@ test('a card says what its case needs, and a misplaced document can be moved', a
   await expect(undoBar(page)).toContainText('Document moved.');
 });
 
+test('after a save the new card is in view, whatever its year, and large text breaks no amount', async ({
+  page,
+  openWith,
+}) => {
+  const paperOf = (treatmentDate) =>
+    seedPage(makePaper('briefHospital', { treatmentDate, paymentDate: treatmentDate }));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openWith(new LedgerBuilder(), { drafts: [await paperOf('2025-03-10'), await paperOf('2023-08-21')] });
+
+  await button(page, 'Continue').tap();
+  for (const place of ['1 of 2', '2 of 2']) {
+    await expect(page.getByText(place)).toBeVisible();
+    await button(page, 'Save').tap();
+  }
+  await expect(cards(page)).toHaveText([/Aug 21, 2023/]);
+  await expect(cards(page)).toBeInViewport({ ratio: 1 });
+
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  const linesOf = (element) => element.clientHeight / parseFloat(getComputedStyle(element).lineHeight);
+  expect(await banner(page).getByText('₩').first().evaluate(linesOf)).toBe(1);
+});
+
 test('a long list keeps its order for the keyboard, and shows the card that a document went into', async ({
   page,
   openWith,

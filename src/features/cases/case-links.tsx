@@ -1,8 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Case } from '@/domain/model/case';
@@ -12,10 +12,13 @@ import { Touchable } from '@/ui/touchable';
 
 import { useApp } from '../shell/use-app';
 import { CaseFace } from './case-face';
+import { useScrollToTop } from './use-scroll-to-top';
 import { useWhileFocused } from './use-while-focused';
 
 interface CaseLinksProps {
   cases: readonly Case[];
+  /** What was asked for. The list starts from its top when this changes. */
+  topic?: string;
   /** Scrolls with the cases. */
   header: ReactNode;
   empty?: ReactElement;
@@ -25,9 +28,12 @@ const idOf = ({ id }: Case): string => id;
 const renderCase = ({ item }: { item: Case }): ReactNode => <CaseLink id={item.id} />;
 
 /** A list of cards that each open their case. Only the years of the cards in view are worked out. */
-export function CaseLinks({ cases, header, empty }: CaseLinksProps): ReactNode {
+export function CaseLinks({ cases, topic, header, empty }: CaseLinksProps): ReactNode {
+  const list = useRef<LegendListRef>(null);
+  useScrollToTop(list, topic);
   return (
     <LegendList
+      ref={list}
       data={useWhileFocused(cases)}
       keyExtractor={idOf}
       renderItem={renderCase}

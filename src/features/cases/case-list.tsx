@@ -13,6 +13,7 @@ import { useBrowserGestures } from './drag/use-browser-gestures';
 import { ListFooter, ListHeader, ListHeading } from './list-parts';
 import { keyOf, listItemsOf, typeOf, type ListItem } from './list-items';
 import { useScrollToArrival } from './use-scroll-to-arrival';
+import { useScrollToTop } from './use-scroll-to-top';
 import { useWhileFocused } from './use-while-focused';
 
 interface CaseListProps {
@@ -28,6 +29,7 @@ export const CaseList = observer(function CaseList({ drag, onMenu }: CaseListPro
   // The gesture belongs to the card that it began on, so that card must outlast any scrolling.
   const heldId = drag.held?.summary.id;
   const alwaysRender = useMemo(() => ({ keys: heldId ? [heldId] : [] }), [heldId]);
+  useScrollToTop(list, estimate.year);
   const onLoad = useScrollToArrival(list, items);
   useBrowserGestures(drag);
 

@@ -9,21 +9,17 @@ import { UNDO_BAR_ROOM } from './list-parts';
 const OUTLINED_FOR_MS = 2000;
 
 /**
- * Starts each year at its top, and brings the card that papers have just come into on screen once the user is
- * back at the list. Call it in an `observer`, and hand its result to the list as `onLoad`.
+ * Brings the card that papers have just come into on screen, once the user is back at the list. Call it in an
+ * `observer`, and hand its result to the list as `onLoad`.
  */
 export function useScrollToArrival(
   list: RefObject<LegendListRef | null>,
   items: readonly ListItem[],
 ): () => void {
   const { claims } = useApp();
-  const { arrival, year } = claims;
+  const { arrival } = claims;
   const [isLoaded, setLoaded] = useState(false);
   const isInView = useIsFocused() && isLoaded;
-
-  useEffect(() => {
-    if (list.current?.getState().scroll) void list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [list, year]);
 
   useEffect(() => {
     if (!arrival || !isInView) return;

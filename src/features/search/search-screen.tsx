@@ -93,7 +93,14 @@ const Results = observer(function Results(search: CaseSearch): ReactNode {
       </Heading>
     </>
   );
-  return <CaseLinks cases={cases} header={header} empty={<EmptyState icon={SearchX} {...text.nothing} />} />;
+  return (
+    <CaseLinks
+      cases={cases}
+      topic={JSON.stringify([search, claims.year])}
+      header={header}
+      empty={<EmptyState icon={SearchX} {...text.nothing} />}
+    />
+  );
 });
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -25,6 +25,14 @@ export const Liftable = observer(function Liftable({
   const attempt = useAttempt();
   const { finger } = drag;
   const isHeld = computed(() => drag.holds({ summary, document })).get();
+
+  // What is held can change or go under a second finger, and its gesture would then never end.
+  useEffect(
+    () => () => {
+      if (drag.holds({ summary, document })) drag.release(null);
+    },
+    [drag, summary, document],
+  );
 
   const lift = (grip: Point, start: Point): void => drag.lift({ summary, document, grip, start });
   const release = (point: Point | null): void => {
