@@ -40,7 +40,7 @@ const config: ExpoConfig = {
     './plugins/without-ml-kit-metrics',
     './plugins/without-system-backup',
     './plugins/without-unused-permissions',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: colours.accent }],
     [

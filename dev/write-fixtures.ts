@@ -1,4 +1,5 @@
 // Has the browser app store and back up a made-up household, and keeps the result for later versions to open.
+import { expect } from '@playwright/test';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 
 import { setNote } from '@/domain/changes/cases';
@@ -21,7 +22,12 @@ const PASSPHRASE = '봄날의 곰 사탕 세 개';
 function household(): LedgerBuilder {
   const builder = new LedgerBuilder(Date.UTC(2025, 2, 20))
     .person('child', '👧 <img src=x>', 80)
-    .rules({ deductiblePerCase: 10_000, annualLimit: 2_000_000, claimWindowMonths: 6, upgradedRoomDailyLimit: 100_000 })
+    .rules({
+      deductiblePerCase: 10_000,
+      annualLimit: 2_000_000,
+      claimWindowMonths: 6,
+      upgradedRoomDailyLimit: 100_000,
+    })
     .apply(changeSettings({ claimant: { name: '../x', department: '총무팀', employeeNumber: '0042' } }));
   const submitted = builder.add({ id: 'masked' });
   const stay = builder.add({
@@ -48,6 +54,9 @@ async function writeFixtures(): Promise<void> {
     await chooser.setFiles({ name: 'draft.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(seeded.jpeg) });
     await press('Use photo');
     await page.getByLabel('Institution name', { exact: true }).fill('Half typed');
+    await expect
+      .poll(async () => Buffer.concat(Object.values(await storedFiles(page))).includes('Half typed'))
+      .toBe(true);
 
     await page.goto('/settings/backup');
     await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
@@ -59,7 +68,8 @@ async function writeFixtures(): Promise<void> {
     await download.saveAs(`${FOLDER}/backup.medclaim`);
     for (const [path, bytes] of Object.entries(await storedFiles(page))) {
       if (path.startsWith('images/')) await writeFile(`${FOLDER}/${path}`, bytes);
-      else if (bytes.includes(POOL.databaseName)) await writeFile(`${FOLDER}/claims.db`, bytes.subarray(POOL.headerBytes));
+      else if (bytes.includes(POOL.databaseName))
+        await writeFile(`${FOLDER}/claims.db`, bytes.subarray(POOL.headerBytes));
     }
   });
 }

@@ -4,7 +4,6 @@ export const shellText = defineMessages({
   en: {
     toCases: 'Go to Cases',
     notFound: { title: 'There is no such page', message: 'The link may be old or mistyped.' },
-    reopen: 'Reopen the app',
     crashed: { title: 'Something went wrong', message: 'What you saved is still there.' },
     problems: {
       openElsewhere: {
@@ -37,7 +36,6 @@ export const shellText = defineMessages({
   ko: {
     toCases: '홈으로 가기',
     notFound: { title: '없는 페이지예요', message: '오래됐거나 잘못된 주소일 수 있어요.' },
-    reopen: '앱 다시 열기',
     crashed: { title: '문제가 생겼어요', message: '저장해 둔 내용은 그대로 있어요.' },
     problems: {
       openElsewhere: {

@@ -14,10 +14,12 @@ const FOLDER = 'test/fixtures/format-1';
 
 function copyStoredData() {
   disk.write(DATABASE, readFileSync(`${FOLDER}/claims.db`));
-  for (const name of readdirSync(`${FOLDER}/images`)) disk.write(`${IMAGES}/${name}`, readFileSync(`${FOLDER}/images/${name}`));
+  for (const name of readdirSync(`${FOLDER}/images`))
+    disk.write(`${IMAGES}/${name}`, readFileSync(`${FOLDER}/images/${name}`));
 }
 
-const restore = async () => restoreBackup(platform, await check(readFileSync(`${FOLDER}/backup.medclaim`)), ignoreProgress);
+const restore = async () =>
+  restoreBackup(platform, await check(readFileSync(`${FOLDER}/backup.medclaim`)), ignoreProgress);
 
 test.each([
   ['stored data', copyStoredData],
@@ -45,7 +47,8 @@ test.each([
 });
 
 test('format 1, once migrated, has the schema of a fresh install', async () => {
-  const schema = async () => quit(await launch()).then(() => query('SELECT name, sql FROM sqlite_schema ORDER BY name'));
+  const schema = async () =>
+    quit(await launch()).then(() => query('SELECT name, sql FROM sqlite_schema ORDER BY name'));
   const fresh = await schema();
   copyStoredData();
   expect(await schema()).toEqual(fresh);

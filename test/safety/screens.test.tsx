@@ -17,7 +17,7 @@ import { notificationCenter } from '../native/notifications.fake';
 import { appWindow } from '../native/screen-capture.fake';
 import { shareSheet } from '../native/sharing.fake';
 import { launch, press, quit, renderApp, saveReceipt } from '../support/app';
-import { DATABASE, PASSPHRASE, query, settle } from '../support/stored';
+import { DATABASE, filesHolding, PASSPHRASE, query, settle } from '../support/stored';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: jest.fn() }));
 
@@ -104,7 +104,7 @@ describe('onlookers', () => {
   test('see nothing in the app switcher, and the lock covers screens and sheets until it is passed', async () => {
     renderApp('/settings');
     fireEvent(await screen.findByLabelText('Lock the app'), 'valueChange', true);
-    await waitFor(() => expect(screen.getByLabelText('Lock the app')).toBeChecked());
+    await waitFor(() => expect(filesHolding('"lockEnabled":true')).toEqual([DATABASE]));
     expect(appWindow).toMatchObject({ secure: true, switcherBlur: isIos ? 1 : 0 });
     await press('Delete all data');
     await screen.findByText('Delete all data?');
@@ -150,21 +150,24 @@ describe('onlookers', () => {
   });
 });
 
-test('a screen that throws is replaced by a way to reopen the app', async () => {
-  await store(saveReceipt);
-  const spies = [
-    jest.spyOn(console, 'error').mockImplementation(() => {}),
-    jest.spyOn(require('@/domain/backup/nudge'), 'backupNudge').mockImplementation(() => {
+test('whatever throws while it is drawn leaves a way on, and its error is not shown', async () => {
+  const throwing = (path, name) =>
+    jest.spyOn(jest.requireActual(path), name).mockImplementation(() => {
       throw new Error('900101-1234567');
-    }),
-  ];
-  renderApp();
+    });
+  const logs = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const inLayout = throwing('@/features/capture/file-drop', 'FileDrop');
+  const inScreen = throwing('@/features/data/use-delete-all', 'useDeleteAll');
+  renderApp('/settings');
   await screen.findByText('Something went wrong');
   expect(screen.queryByText(/900101/)).toBeNull();
-  spies.forEach((spy) => spy.mockRestore());
-  await press('Reopen the app');
-  await screen.findByText('Your receipts are only on this device');
+
+  inLayout.mockRestore();
+  await press('Try again');
+  await press('Go to Cases');
+  await screen.findByText('No receipts yet');
   expect(appWindow.secure).toBe(true);
+  for (const spy of [inScreen, logs]) spy.mockRestore();
 });
 
 test('Check this device names the steps that fail, passes once they work, and leaves nothing', async () => {
@@ -177,7 +180,15 @@ test('Check this device names the steps that fail, passes once they work, and le
   const { fields, idNumber } = checkPage;
   const line = (text, place) => {
     const { x, y, width, height } = toPixels({ ...idNumber, ...place }, checkPage);
-    return { text, corners: [{ x, y }, { x: x + width, y }, { x: x + width, y: y + height }, { x, y: y + height }] };
+    return {
+      text,
+      corners: [
+        { x, y },
+        { x: x + width, y },
+        { x: x + width, y: y + height },
+        { x, y: y + height },
+      ],
+    };
   };
   mlKit.sees = () => [
     line('진료비 영수증', { y: 0.05 }),
@@ -189,5 +200,9 @@ test('Check this device names the steps that fail, passes once they work, and le
   await press('Start the check');
   await screen.findByText('The app works on this device');
   expect(screen.getAllByText(/^Passed/)).toHaveLength(8);
-  expect([disk.list(), query('SELECT id FROM pages'), notificationCenter.scheduled.size]).toEqual([[DATABASE], [], 0]);
+  expect([disk.list(), query('SELECT id FROM pages'), notificationCenter.scheduled.size]).toEqual([
+    [DATABASE],
+    [],
+    0,
+  ]);
 });

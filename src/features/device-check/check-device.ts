@@ -1,7 +1,5 @@
 import type { App } from '@/bootstrap';
 
-import { Trial } from './trial';
-
 export const STEPS = ['store', 'recognize', 'read', 'mask', 'pdf', 'encrypt', 'remind', 'cleanUp'] as const;
 export type Step = (typeof STEPS)[number];
 
@@ -18,6 +16,7 @@ export async function checkDevice(
   signal: AbortSignal,
   report: (result: StepResult) => void,
 ): Promise<void> {
+  const { Trial } = await import('./trial');
   const trial = new Trial(app, signal);
   for (const step of STEPS) {
     if (signal.aborted && step !== 'cleanUp') continue;

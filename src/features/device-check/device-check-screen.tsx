@@ -26,8 +26,8 @@ export function DeviceCheckScreen(): ReactNode {
     const controller = new AbortController();
     setResults([]);
     setRunning(controller);
-    await checkDevice(app, controller.signal, (result) => setResults((earlier) => [...earlier, result]));
-    setRunning(null);
+    const report = (result: StepResult): void => setResults((earlier) => [...earlier, result]);
+    await checkDevice(app, controller.signal, report).finally(() => setRunning(null));
   };
 
   const failed = results.filter(({ outcome }) => outcome === 'failed').length;

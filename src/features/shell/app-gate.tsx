@@ -1,6 +1,6 @@
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Explanation } from '@/i18n/failures';
 import { platform } from '@/platform';
@@ -52,6 +52,8 @@ export const AppGate = observer(function AppGate({ children }: PropsWithChildren
 
 function Told({ notice }: { notice: Explanation }): ReactNode {
   const dialog = useDialog();
-  useEffect(() => void dialog.tell(notice), [dialog, notice]);
+  // Once only, although the dialog changes with the language.
+  const tell = useEffectEvent(() => dialog.tell(notice));
+  useEffect(() => void tell(), []);
   return null;
 }

@@ -6,6 +6,7 @@ import { useColors } from '@/ui/theme';
 import { FileDrop } from '../capture/file-drop';
 import { AppGate } from './app-gate';
 import { AppWindow } from './app-window';
+import { ScreenCrash } from './crash-screen';
 import { UndoBar } from './undo-bar';
 import { useApp } from './use-app';
 import { useLauncher } from './use-launcher';
@@ -32,7 +33,10 @@ function Screens(): ReactNode {
   useEffect(() => notifications.onTap((route) => router.push(route)), [notifications]);
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().ground } }} />
+      <Stack
+        unstable_screenErrorBoundary={ScreenCrash}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().ground } }}
+      />
       <pdf.Host />
     </>
   );

@@ -1,23 +1,19 @@
 import { reloadAppAsync } from 'expo';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { common } from '@/i18n/common';
 import { dataText } from '@/i18n/data';
 import { useText } from '@/i18n/language';
 import { shellText } from '@/i18n/shell';
 import { Button } from '@/ui/button';
-import { Spinner } from '@/ui/progress';
 
+import { RestoreScreen } from '../backup/restore-screen';
 import { StartOverButton } from '../data/start-over-button';
 import { useDeleteAll } from '../data/use-delete-all';
 import type { StartProblem } from './launcher';
 import { MessageScreen } from './message-screen';
-
-const RestoreScreen = lazy(async () => ({
-  default: (await import('../backup/restore-screen')).RestoreScreen,
-}));
 
 /** Shown in place of the app. Nothing stored is changed until the user chooses a way out and confirms it. */
 export function StartProblemScreen({ problem }: { problem: StartProblem }): ReactNode {
@@ -26,13 +22,7 @@ export function StartProblemScreen({ problem }: { problem: StartProblem }): Reac
   const deleteAll = useDeleteAll();
 
   if (problem === 'openElsewhere') return <MessageScreen icon={AppWindow} {...text.problems[problem]} />;
-  if (isRestoring) {
-    return (
-      <Suspense fallback={<Spinner />}>
-        <RestoreScreen onBack={() => setRestoring(false)} />
-      </Suspense>
-    );
-  }
+  if (isRestoring) return <RestoreScreen onBack={() => setRestoring(false)} />;
 
   const restore = { label: text.restore, onPress: () => setRestoring(true) };
   const isPassing = problem === 'storageFull' || problem === 'unexpected';

@@ -1,5 +1,4 @@
 // The only part of a backup that is not encrypted. docs/storage.md has its layout.
-import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { normalPassphrase } from '@/domain/backup/passphrase';
@@ -71,6 +70,7 @@ export async function readBackupKey(
   return { header, key };
 }
 
-function deriveKey(passphrase: string, salt: Bytes, onProgress: Progress): Promise<Bytes> {
+async function deriveKey(passphrase: string, salt: Bytes, onProgress: Progress): Promise<Bytes> {
+  const { scryptAsync } = await import('@noble/hashes/scrypt.js');
   return scryptAsync(normalPassphrase(passphrase), salt, { ...SCRYPT, onProgress });
 }
