@@ -49,7 +49,7 @@ export const terms = defineMessages({
     documentType: { receipt: '영수증', itemized: '세부내역서', prescription: '처방전', other: '기타' },
     institutionKind: { hospital: '병원', pharmacy: '약국', unknown: '모름' },
     category: { general: '일반', upgradedRoom: '상급병실', herbal: '한약', uncovered: '지원 제외' },
-    status: { draft: '작성 중', ready: '청구 가능', submitted: '제출 완료' },
+    status: { draft: '작성 중', ready: '준비 완료', submitted: '제출 완료' },
     figure: {
       paid: '환자부담액',
       excluded: '지원 제외',
