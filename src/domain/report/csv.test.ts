@@ -20,7 +20,7 @@ const noteAsRead = (note) =>
 test('Korean Excel gets its byte order mark, bare numbers and sortable dates', () => {
   expect(casesToCsv([summary], report.ko).split('\r\n')).toEqual([
     '\ufeff진료일,환자,의료기관,환자부담액,지원 제외,공제액,자기부담분,연간 한도 초과,청구액,제외 사유,상태,청구 기한,제출일,메모',
-    '2025-03-10,Me,새봄내과의원,1234000,3000,10000,0,0,1221000,"지원 제외 항목 (진단서): 3,000",청구 가능,2025-06-10,,',
+    '2025-03-10,Me,새봄내과의원,1234000,3000,10000,0,0,1221000,"지원 제외 항목 (진단서): 3,000",준비 완료,2025-06-10,,',
   ]);
 });
 
