@@ -10,6 +10,7 @@ export const coverWords = defineMessages<CoverWords>({
   en: {
     ...terms.en,
     column: report.en.column,
+    figure: { ...terms.en.figure, paid: 'Paid' },
     won: formats.en.won,
     claimant: { name: 'Claimant', department: 'Department', employeeNumber: 'Employee number' },
     patient: (label) => label,
@@ -26,7 +27,7 @@ export const coverWords = defineMessages<CoverWords>({
     casesTable: 'Cases',
     unit: 'Amounts in KRW',
     countColumn: 'Cases',
-    otherCutsColumn: 'Other cuts',
+    otherCutsColumn: 'Other',
     pagesColumn: 'Pages',
     planYear: (year) => `Plan year ${year}`,
     total: 'Total',

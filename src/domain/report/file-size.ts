@@ -1,14 +1,12 @@
 import { clamp } from '../geometry';
 import { sumBy } from '../collections';
 import { pagesOf, type Claim, type ClaimCase } from './claim';
-import { AS_STORED, bytesAt, GRADES, LOWEST_LEGIBLE, type Grade } from './grades';
+import { AS_STORED, bytesAt, GRADES, LOWEST_LEGIBLE, USUAL_LUCK, type Grade } from './grades';
 
 /** What a file takes besides its images, at most. A browser's cover is itself an image. */
 const OVERHEAD = { file: 170_000, perCase: 14_000, perPage: 1000 };
 /** Files are aimed this far under the limit, since an image's size is known only once it is encoded. */
 const AIM = 0.97;
-/** Photos seldom come out at less than this much of their cautious estimate. */
-const LUCKIEST = 0.65;
 
 function overheadOf(cases: readonly ClaimCase[]): number {
   return sumBy(cases, (each) => OVERHEAD.perCase + each.pages.length * OVERHEAD.perPage);
@@ -33,7 +31,7 @@ export function forecastSize(claim: Claim, limit: number): SizeForecast {
   const room = roomForImages(claim, limit);
   const fewest = sumBy(
     pagesOf(claim),
-    ({ image }) => image.fewestBytes ?? LUCKIEST * bytesAt(LOWEST_LEGIBLE, image),
+    ({ image }) => image.fewestBytes ?? USUAL_LUCK * bytesAt(LOWEST_LEGIBLE, image),
   );
   const images = clamp(room, fewest, imageBytesOf(claim.cases, AS_STORED));
   return { bytes: OVERHEAD.file + overheadOf(claim.cases) + images, mayFit: fewest <= room };

@@ -38,6 +38,9 @@ export const GRADES: readonly Grade[] = [
 /** Bytes fall a little more slowly than pixels, because the same print is packed into fewer of them. */
 const PIXEL_EXPONENT = 0.9;
 
+/** A camera's photos come out at about this much of their estimate, and little comes out smaller. */
+export const USUAL_LUCK = 0.65;
+
 /** A cautious estimate, made without decoding the image. */
 export function bytesAt(grade: Grade, { width, height, bytes, fewestBytes }: WeighedImage): number {
   const pixelsLeft = Math.min(1, scaleToFit({ width, height }, grade.maxPixels)) ** 2;
@@ -49,7 +52,7 @@ export function bytesAt(grade: Grade, { width, height, bytes, fewestBytes }: Wei
 /** Shares a number of bytes out among images, and learns from each how far off the estimates are. */
 export class ByteBudget {
   private readonly waiting: Set<WeighedImage>;
-  private readonly reencoded = { estimated: 1, actual: 1 };
+  private readonly reencoded = { estimated: 0, actual: 0 };
 
   constructor(
     images: readonly WeighedImage[],
@@ -58,15 +61,18 @@ export class ByteBudget {
     this.waiting = new Set(images);
   }
 
-  /** The best grade that this image and all those still waiting can have. */
+  /** The best grade that this image and all those still waiting are likely to be able to have. */
   grant(image: WeighedImage): Grade {
     this.waiting.delete(image);
-    const fits = (grade: Grade): boolean => {
-      const correction = grade === AS_STORED ? 1 : this.reencoded.actual / this.reencoded.estimated;
-      return (
-        bytesAt(grade, image) + correction * sumBy(this.waiting, (each) => bytesAt(grade, each)) <= this.left
-      );
+    const { estimated, actual } = this.reencoded;
+    const forWaiting = (grade: Grade, guess: number): number => {
+      const luck = estimated > 0 ? actual / estimated : guess;
+      return (grade === AS_STORED ? 1 : luck) * sumBy(this.waiting, (each) => bytesAt(grade, each));
     };
+    // The first images may count on the usual luck, but must leave enough for the rest to fit without it.
+    const reserved = forWaiting(LOWEST_LEGIBLE, 1);
+    const fits = (grade: Grade): boolean =>
+      bytesAt(grade, image) + Math.max(reserved, forWaiting(grade, USUAL_LUCK)) <= this.left;
     const grade = GRADES.find(fits) ?? LOWEST_LEGIBLE;
     this.left -= bytesAt(grade, image);
     return grade;

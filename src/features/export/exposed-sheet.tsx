@@ -10,7 +10,7 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Row, Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
+import { Heading, Text } from '@/ui/text';
 import { Touchable, type PressHandler } from '@/ui/touchable';
 
 import { useNames } from '../cases/use-names';
@@ -38,7 +38,9 @@ export function ExposedSheet({
 }: ExposedSheetProps): ReactNode {
   const text = useText(exportWarningText);
   const { cancel } = useText(common);
-  const names = useNames();
+  const rowOf = ({ document }: ClaimPage): ReactNode => (
+    <PageRow key={document.id} document={document} onMask={onMask} />
+  );
   const footer = (
     <>
       <Button label={text.coverAll} onPress={onCoverAll} />
@@ -50,25 +52,40 @@ export function ExposedSheet({
   return (
     <Sheet title={text.exposed(exposed.length)} onClose={onClose} footer={footer}>
       <Text color="inkSoft">{text.whyCover}</Text>
-      {[...exposed, ...unchecked].map(({ document }) => (
-        <Touchable key={document.id} accessibilityHint={text.mask} onPress={() => onMask(document.id)}>
-          <Row gap="md">
-            <Thumbnail id={document.id} width={60} />
-            <Stack grow gap="xs">
-              <Text variant="strong" numberOfLines={2}>
-                {names.ofDocument(document)}
-              </Text>
-              <Row wrap gap="xs">
-                <Text variant="caption" color="inkSoft">
-                  {names.day(serviceDateOf(document))}
-                </Text>
-                <MaskBadge id={document.id} type={document.type} />
-              </Row>
-            </Stack>
-            <Icon glyph={ChevronRight} color="outline" size={20} />
-          </Row>
-        </Touchable>
-      ))}
+      {exposed.map(rowOf)}
+      {unchecked.length > 0 && (
+        <Heading variant="label" aria-level={3}>
+          {text.alsoUnchecked}
+        </Heading>
+      )}
+      {unchecked.map(rowOf)}
     </Sheet>
+  );
+}
+
+function PageRow({
+  document,
+  onMask,
+}: Pick<ClaimPage, 'document'> & Pick<ExposedSheetProps, 'onMask'>): ReactNode {
+  const text = useText(exportWarningText);
+  const names = useNames();
+  return (
+    <Touchable accessibilityHint={text.mask} onPress={() => onMask(document.id)}>
+      <Row gap="md">
+        <Thumbnail id={document.id} width={60} />
+        <Stack grow gap="xs">
+          <Text variant="strong" numberOfLines={2}>
+            {names.ofDocument(document)}
+          </Text>
+          <Row wrap gap="xs">
+            <Text variant="caption" color="inkSoft">
+              {names.day(serviceDateOf(document))}
+            </Text>
+            <MaskBadge id={document.id} type={document.type} />
+          </Row>
+        </Stack>
+        <Icon glyph={ChevronRight} color="outline" size={20} />
+      </Row>
+    </Touchable>
   );
 }

@@ -45,10 +45,12 @@ export const LookSheet = observer(function LookSheet({
   };
 
   const footer = (
-    <>
-      <ConfirmButton key={document.id} onPress={confirm} />
-      <Button kind="secondary" label={text.mask} onPress={() => onMask(document.id)} />
-    </>
+    <Answers
+      key={document.id}
+      onConfirm={confirm}
+      onMask={() => onMask(document.id)}
+      onExportAnyway={onExportAnyway}
+    />
   );
   return (
     <Sheet title={text.unchecked(unchecked.length)} onClose={onClose} footer={footer}>
@@ -63,13 +65,25 @@ export const LookSheet = observer(function LookSheet({
       <PageStage share={0.44}>
         <PageViewer key={document.id} image={image} label={names.ofDocument(document)} />
       </PageStage>
-      {onExportAnyway && <Button small kind="plain" label={text.exportAnyway} onPress={onExportAnyway} />}
     </Sheet>
   );
 });
 
-function ConfirmButton({ onPress }: { onPress: PressHandler }): ReactNode {
+interface AnswersProps extends Pick<LookSheetProps, 'onExportAnyway'> {
+  onConfirm: PressHandler;
+  onMask(): void;
+}
+
+function Answers({ onConfirm, onMask, onExportAnyway }: AnswersProps): ReactNode {
+  const text = useText(exportWarningText);
+  const disabled = !useIsSettled();
   return (
-    <Button label={useText(exportWarningText).noneInSight} disabled={!useIsSettled()} onPress={onPress} />
+    <>
+      <Button label={text.noneInSight} disabled={disabled} onPress={onConfirm} />
+      <Button small kind="secondary" label={text.mask} onPress={onMask} />
+      {onExportAnyway && (
+        <Button small kind="danger" label={text.exportAnyway} disabled={disabled} onPress={onExportAnyway} />
+      )}
+    </>
   );
 }

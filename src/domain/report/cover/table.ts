@@ -36,6 +36,7 @@ export function cell(text: string, look?: Cell['look'], span?: number): Cell {
 function emsOf(character: string): number {
   if (/[ .,:;'!|()fijlrt-]/.test(character)) return 0.42;
   if (/[\da-ln-vx-z]/.test(character)) return 0.65;
+  if (/[A-LN-VX-Z]/.test(character)) return 0.78;
   return /[ -~가-힣]/.test(character) ? 1 : 1.4;
 }
 
