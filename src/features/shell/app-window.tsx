@@ -3,6 +3,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LanguageContext, useDeviceLanguage } from '@/i18n/language';
 import { platform } from '@/platform';
 import { useColors } from '@/ui/theme';
 
@@ -15,7 +16,9 @@ export function AppWindow({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().ground }}>
       <StatusBar style="auto" />
-      <KeyboardProvider>{children}</KeyboardProvider>
+      <KeyboardProvider>
+        <LanguageContext value={useDeviceLanguage()}>{children}</LanguageContext>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
 import { common } from '@/i18n/common';
-import { useLanguage } from '@/i18n/language';
+import { useDeviceLanguage } from '@/i18n/language';
 
 /** Names the tab, tells screen readers the language, and keeps a copy of the app for use offline. */
 export function useBrowserTab(): void {
-  const language = useLanguage();
+  const language = useDeviceLanguage();
 
   useEffect(() => {
     document.documentElement.lang = language;
