@@ -5,7 +5,7 @@ import { DATABASE_FORMAT, migrate } from './migrations';
 export type StoredRow = Record<string, string | number | null>;
 
 /** A page's row holds all the text of a paper. */
-const BATCH_ROWS = 25;
+const BATCH_ROWS = 10;
 
 /** These record what was handed to this device's system, and are worked out again on another. */
 const DEVICE_TABLES = ['reminders'];
