@@ -12,9 +12,7 @@ import { ProgressBar } from '@/ui/progress';
 import { goBack, Screen } from '@/ui/screen';
 
 import { useApp } from '../shell/use-app';
-import { CropStep } from './crop-step';
-import { ReadingStep } from './reading-step';
-import { ReviewStep } from './review-step';
+import { DraftSteps } from './draft-steps';
 
 /** Takes each draft of the queue through its crop, its reading and its review, and closes after the last. */
 export const CaptureScreen = observer(function CaptureScreen(): ReactNode {
@@ -46,8 +44,5 @@ export const CaptureScreen = observer(function CaptureScreen(): ReactNode {
       </Screen>
     );
   }
-  if (!draft || !page) return null;
-  if (!draft.isCropped) return <CropStep key={draft.id} draft={draft} page={page} />;
-  if (queue.reader.isAwaited(page)) return <ReadingStep key={draft.id} draft={draft} page={page} />;
-  return <ReviewStep key={`${draft.id} ${page.reading !== null}`} draft={draft} page={page} />;
+  return draft && page && <DraftSteps key={draft.id} draft={draft} page={page} />;
 });

@@ -1,8 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import type { Page } from '@/domain/model/page';
-import type { Draft } from '@/domain/review/draft';
 import { captureText } from '@/i18n/capture';
 import { useText } from '@/i18n/language';
 import type { Jpeg } from '@/platform/images/types';
@@ -11,16 +9,10 @@ import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 
 import { useApp } from '../shell/use-app';
-import { QueueActions } from './queue-actions';
+import type { StepProps } from './step-props';
 import { useIsSettled } from './use-is-settled';
 
-export interface StepProps {
-  draft: Draft;
-  page: Page;
-}
-
-interface CropLayoutProps {
-  draft: Draft;
+interface CropLayoutProps extends Omit<StepProps, 'page'> {
   /** The button beside the main one. */
   tool: ReactNode;
   /** Makes the image as the user has cropped it. Absent while they have changed nothing. */
@@ -31,6 +23,7 @@ interface CropLayoutProps {
 /** The crop step around its image, which the phone and the browser each show in their own way. */
 export const CropLayout = observer(function CropLayout({
   draft,
+  actions,
   tool,
   render,
   children,
@@ -52,7 +45,7 @@ export const CropLayout = observer(function CropLayout({
     <Screen
       title={text.title}
       scroll={false}
-      actions={<QueueActions draft={draft} />}
+      actions={actions}
       footer={
         <>
           {others.length > 0 && (

@@ -9,11 +9,12 @@ import { Button } from '@/ui/button';
 
 import { PageViewer } from '../page/page-viewer';
 import { useApp } from '../shell/use-app';
-import { CropLayout, type StepProps } from './crop-layout';
+import { CropLayout } from './crop-layout';
+import type { StepProps } from './step-props';
 import { usePick } from './use-pick';
 
 /** Shows the photo whole. Most need no crop, so the phone's own cropper opens only when asked for. */
-export function CropStep({ draft, page: { originalPath, width, height } }: StepProps): ReactNode {
+export function CropStep({ draft, actions, page: { originalPath, width, height } }: StepProps): ReactNode {
   const { queue, platform } = useApp();
   const text = useText(captureText).crop;
   const { cancel } = useText(common);
@@ -37,6 +38,7 @@ export function CropStep({ draft, page: { originalPath, width, height } }: StepP
   return (
     <CropLayout
       draft={draft}
+      actions={actions}
       tool={<Button grow kind="secondary" icon={Crop} label={text.open} onPress={crop} />}
     >
       <PageViewer image={{ path: originalPath, width, height }} label={text.photo} />

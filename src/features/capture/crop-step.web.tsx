@@ -18,13 +18,14 @@ import { onPaper } from '@/ui/theme';
 import { PageFrame } from '../page/page-frame';
 import { StoredImage } from '../page/stored-image';
 import { useApp } from '../shell/use-app';
-import { CropLayout, type StepProps } from './crop-layout';
+import { CropLayout } from './crop-layout';
+import type { StepProps } from './step-props';
 
 const WHOLE: PercentCrop = { unit: '%', x: 0, y: 0, width: 100, height: 100 };
 /** In percent. Anything smaller is a tap beside the frame, which would otherwise start a new one. */
 const SMALLEST_SIDE = 5;
 
-export function CropStep({ draft, page }: StepProps): ReactNode {
+export function CropStep({ draft, actions, page }: StepProps): ReactNode {
   const { queue, platform } = useApp();
   const text = useText(captureText).crop;
   const [turn, setTurn] = useState<Turn>(0);
@@ -44,6 +45,7 @@ export function CropStep({ draft, page }: StepProps): ReactNode {
   return (
     <CropLayout
       draft={draft}
+      actions={actions}
       tool={<Button grow kind="secondary" icon={RotateCw} label={text.rotate} onPress={rotate} />}
       render={isEdited ? render : undefined}
     >

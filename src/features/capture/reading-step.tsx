@@ -10,15 +10,14 @@ import { Heading, Text } from '@/ui/text';
 
 import { PagePane } from '../review/page-pane';
 import { useApp } from '../shell/use-app';
-import type { StepProps } from './crop-layout';
-import { QueueActions } from './queue-actions';
+import type { StepProps } from './step-props';
 
 /** Stands in for Review until its page has been read. */
-export function ReadingStep({ draft, page }: StepProps): ReactNode {
+export function ReadingStep({ page, actions }: StepProps): ReactNode {
   const { reader } = useApp().queue;
   const text = useText(reviewText);
   return (
-    <Screen title={text.title} actions={<QueueActions draft={draft} />} pinned={<PagePane page={page} />}>
+    <Screen title={text.title} actions={actions} pinned={<PagePane page={page} />}>
       <Card>
         <Spinner />
         <Heading align="center">{text.reading}</Heading>

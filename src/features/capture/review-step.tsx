@@ -1,4 +1,3 @@
-import Files from 'lucide-react-native/icons/files';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 
@@ -23,13 +22,12 @@ import { ReviewFooter } from '../review/review-footer';
 import { useDocumentForm } from '../review/use-document-form';
 import { usePaperName } from '../review/use-paper-name';
 import { useApp } from '../shell/use-app';
-import type { StepProps } from './crop-layout';
 import { LegibilityNotice } from './legibility-notice';
-import { QueueActions } from './queue-actions';
+import type { StepProps } from './step-props';
 import { useDraftGuard } from './use-draft-guard';
 import { useIsSettled } from './use-is-settled';
 
-export const ReviewStep = observer(function ReviewStep({ draft, page }: StepProps): ReactNode {
+export const ReviewStep = observer(function ReviewStep({ draft, page, actions }: StepProps): ReactNode {
   const { queue, ledger, clock } = useApp();
   const text = useText(reviewText);
   const dialog = useDialog();
@@ -87,16 +85,10 @@ export const ReviewStep = observer(function ReviewStep({ draft, page }: StepProp
     return isLaterPage ? store(laterPageFields(before, page.reading), before.id) : form.submit(store);
   };
 
-  const attach = before && {
-    title: text.laterPage.yes,
-    detail: nameOf(before),
-    icon: Files,
-    onPress: answer(true),
-  };
   return (
     <Screen
       title={text.title}
-      actions={<QueueActions draft={draft} extra={attach && continuation === 'ownPaper' ? [attach] : []} />}
+      actions={actions}
       pinned={<FormPane page={page} form={form} fills={firstPage ? [] : PRINTED_FIELDS} />}
       footer={<ReviewFooter form={form} canSave={isSettled} onSave={save} />}
     >

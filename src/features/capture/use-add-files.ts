@@ -51,7 +51,7 @@ export function useAddFiles(): (files: readonly PickedFile[]) => Promise<void> {
       if (files.length > MAX_FILES) return await dialog.tell(text.tooManyFiles(files.length, MAX_FILES));
       // New pages come before those that were left waiting, unless one of those is being reviewed.
       if (pathname !== '/capture' && !queue.importing) queue.goTo(queue.batchSize + 1);
-      await add(files, pathname === '/camera' ? router.replace : router.navigate);
+      await add(files, pathname === '/camera' ? router.dismissTo : router.navigate);
     } finally {
       for (const file of files) file.release();
     }

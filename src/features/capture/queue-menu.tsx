@@ -1,37 +1,37 @@
 import Camera from 'lucide-react-native/icons/camera';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Files from 'lucide-react-native/icons/files';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import type { Page } from '@/domain/model/page';
 import type { Draft } from '@/domain/review/draft';
+import { continuationOf, paperBefore } from '@/domain/review/later-pages';
 import { captureText } from '@/i18n/capture';
 import { useText } from '@/i18n/language';
-import { Badge } from '@/ui/badge';
-import { IconButton } from '@/ui/button';
+import { reviewText } from '@/i18n/review';
 import { Menu, type MenuItem } from '@/ui/menu';
 import { useDialog } from '@/ui/use-dialog';
 
+import { usePaperName } from '../review/use-paper-name';
 import { useApp } from '../shell/use-app';
 import { useTakePhoto } from './use-take-photo';
 
-interface QueueActionsProps {
+interface QueueMenuProps {
   draft: Draft;
-  /** What the step adds to the menu. */
-  extra?: readonly MenuItem[];
+  page: Page;
+  onClose(): void;
 }
 
-/** For the title bar of each step: the draft's place in the batch, and what else can be done with it. */
-export const QueueActions = observer(function QueueActions({
-  draft,
-  extra = [],
-}: QueueActionsProps): ReactNode {
-  const { queue } = useApp();
+/** What can be done with a draft besides saving it. */
+export const QueueMenu = observer(function QueueMenu({ draft, page, onClose }: QueueMenuProps): ReactNode {
+  const { queue, ledger } = useApp();
   const text = useText(captureText);
+  const { laterPage } = useText(reviewText);
   const dialog = useDialog();
+  const nameOf = usePaperName();
   const retake = useTakePhoto(draft.id);
-  const [isOpen, setOpen] = useState(false);
 
   const discarding = (title: string, drafts: readonly Draft[]): MenuItem => ({
     title,
@@ -42,20 +42,17 @@ export const QueueActions = observer(function QueueActions({
         await queue.discard(drafts.map(({ id }) => id));
     },
   });
-  const { drafts, batchSize } = queue;
   const items = [
-    ...extra,
     { title: text.retake, icon: Camera, onPress: retake },
     { ...text.skip, icon: SkipForward, onPress: () => queue.goTo(draft.position + 1) },
     discarding(text.discard, [draft]),
-    ...(drafts.length > 1 ? [discarding(text.discardAll(drafts.length), drafts)] : []),
   ];
+  if (queue.drafts.length > 1) items.push(discarding(text.discardAll(queue.drafts.length), queue.drafts));
 
-  return (
-    <>
-      {batchSize > 1 && <Badge label={text.placeInBatch(draft.position, batchSize)} />}
-      <IconButton label={text.more} icon={Ellipsis} onPress={() => setOpen(true)} />
-      {isOpen && <Menu title={text.more} items={items} onClose={() => setOpen(false)} />}
-    </>
-  );
+  const before = paperBefore(ledger.current, draft);
+  if (before && draft.isCropped && continuationOf(draft, before, page.reading) === 'ownPaper') {
+    const onPress = (): void => queue.edit(draft.id, { isLaterPage: true });
+    items.unshift({ title: laterPage.yes, detail: nameOf(before), icon: Files, onPress });
+  }
+  return <Menu title={text.more} items={items} onClose={onClose} />;
 });
