@@ -39,6 +39,7 @@ function hashOfInputs(): string {
 function copyFont(): void {
   const source = 'node_modules/pretendard/dist/web/variable';
   cpSync(`${source}/pretendardvariable-dynamic-subset.css`, `${OUTPUT}/fonts/pretendard.css`);
+  cpSync('node_modules/pretendard/dist/LICENSE.txt', `${OUTPUT}/fonts/LICENSE.txt`);
   cpSync(`${source}/woff2-dynamic-subset`, `${OUTPUT}/fonts/woff2-dynamic-subset`, { recursive: true });
 }
 
