@@ -19,6 +19,10 @@ export function textOf(glyphs: readonly Glyph[]): string {
   return glyphs.map((glyph) => glyph.text).join('');
 }
 
+export function respell(glyphs: readonly Glyph[], slip: string, text: string): Glyph[] {
+  return glyphs.map((glyph) => (glyph.text === slip ? { ...glyph, text } : glyph));
+}
+
 export function disputed({ text, confidence }: Glyph): Glyph {
   return { text, confidence: confidence * DISPUTED };
 }

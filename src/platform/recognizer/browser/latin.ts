@@ -2,7 +2,7 @@ import { maxBy } from '@/domain/collections';
 import type { GreyImage } from '@/domain/recognition';
 
 import { align } from './align';
-import { disputed, isDigit, isHangul, isLatin, SURE, type Glyph } from './glyphs';
+import { disputed, isDigit, isHangul, isLatin, respell, SURE, type Glyph } from './glyphs';
 import type { Models } from './models';
 
 /** In pixels: about two syllables at the first look. */
@@ -20,7 +20,7 @@ export async function readInPieces(models: Models, line: GreyImage): Promise<Gly
     start = end;
   }
   const glyphs = await Promise.all(pieces.map((piece) => models.readDigits(piece)));
-  return glyphs.flat().map((glyph) => ({ ...glyph, text: glyph.text.replace('$', 'S') }));
+  return respell(glyphs.flat(), '$', 'S');
 }
 
 /** Puts Latin letters where Tesseract had no sure syllable. They stay in doubt, since 이 can pass for OI. */

@@ -2,6 +2,7 @@ import { align } from './align';
 import { disputed, isDigit, isHangul, isLatin, SURE, type Glyph } from './glyphs';
 
 const VERY_SURE = 0.93;
+const LEFT_OUT = disputed({ text: '', confidence: 1 });
 
 /** Year, month, day, won, "from", "until" and counters: they follow digits, and the digit model takes them for more. */
 const UNIT = /[년월일원부까세호층번시분인회정]/;
@@ -41,15 +42,24 @@ function costOf(first?: Glyph, second?: Glyph): number {
   return isDigit(first) === (isDigit(second) || isCircled(second)) ? 0.6 : 0.8;
 }
 
-function choose(first: Glyph, second: Glyph, beside: Beside): Glyph {
+function choose(first: Glyph, second: Glyph, beside: Beside): Glyph[] {
   if (first.text === second.text)
-    return { ...first, confidence: 1 - (1 - first.confidence) * (1 - second.confidence) };
-  if (isHangul(first)) return isMistakenForHangul(first, second, beside) ? disputed(second) : first;
-  if (isCircled(second)) return second;
-  if (isSeparator(first) && isSeparator(second)) return first;
-  const prevails = (isNumeric(second) || isLatin(second)) && second.confidence > first.confidence * SURE;
-  if (prevails) return disputed(second);
-  return isDigit(first) ? disputed(first) : first;
+    return [{ ...first, confidence: 1 - (1 - first.confidence) * (1 - second.confidence) }];
+  if (isCircled(second) && !isHangul(first)) return [second];
+  if (isHangul(first) ? isMistakenForHangul(first, second, beside) : outweighs(second, first))
+    return [disputed(second)];
+  if (isDigit(first)) return [disputed(first)];
+  const mayHideDigit =
+    isDigit(second) &&
+    beside.some(isNumeric) &&
+    !UNIT.test(first.text) &&
+    !(isHangul(first) && first.confidence > SURE);
+  return mayHideDigit ? [first, LEFT_OUT] : [first];
+}
+
+function outweighs(second: Glyph, first: Glyph): boolean {
+  if (isSeparator(first) && isSeparator(second)) return false;
+  return (isNumeric(second) || isLatin(second)) && second.confidence > first.confidence * SURE;
 }
 
 function isMistakenForHangul(syllable: Glyph, other: Glyph, beside: Beside): boolean {
@@ -68,10 +78,12 @@ function keepUnmatched(glyph: Glyph, beside: Beside): Glyph[] {
   if (beside.some(isCircled)) return [];
   if (!beside.some(isNumeric)) return [isDigit(glyph) ? disputed(glyph) : glyph];
   if (!isDigit(glyph)) return [glyph];
-  return [disputed(glyph.confidence > SURE ? glyph : { text: '', confidence: 1 })];
+  return [glyph.confidence > SURE ? disputed(glyph) : LEFT_OUT];
 }
 
 function addUnmatched(glyph: Glyph, beside: Beside): Glyph[] {
   if (isLatin(glyph)) return glyph.confidence > VERY_SURE ? [glyph] : [];
-  return isNumeric(glyph) && beside.some(isNumeric) && glyph.confidence > SURE ? [disputed(glyph)] : [];
+  if (!isNumeric(glyph) || !beside.some(isNumeric)) return [];
+  if (glyph.confidence > SURE) return [disputed(glyph)];
+  return isDigit(glyph) ? [LEFT_OUT] : [];
 }

@@ -1,4 +1,4 @@
-import { isHangul, SURE, textOf, weakest, type Glyph } from './glyphs';
+import { isHangul, respell, SURE, textOf, weakest, type Glyph } from './glyphs';
 import { FIRST_LOOK, LAST_LOOKS, SECOND_LOOKS, type Show } from './looks';
 import { mergeLatin, readInPieces } from './latin';
 import type { Models } from './models';
@@ -12,6 +12,8 @@ const INSTITUTION =
 const STOCK_PHRASE = /원급|^.?(상급)?종합.원|수가|[입퇴내]원/;
 /** Tesseract has no Latin letters, and puts digits or signs in their place. */
 const MAY_HOLD_LATIN = /[\d$%&@#^<>\\/|!?()][^가-힣]{0,2}[가-힣]{2}/;
+/** A legal form or a branch, whose brackets are real. */
+const IN_BRACKETS = /\([가-힣]+\)/;
 
 export function mayBeInstitution(glyphs: readonly Glyph[]): boolean {
   const syllables = textOf(glyphs.filter(isHangul));
@@ -24,7 +26,9 @@ export async function readName(models: Models, show: Show, first: Glyph[][]): Pr
     Promise.all(looks.map((look) => models.readHangul(show(look))));
   const readings = [...first, ...(await read(SECOND_LOOKS))];
   if (weakest(vote(readings), /[가-힣]/) < SURE) readings.push(...(await read(LAST_LOOKS)));
-  const name = vote(readings);
-  const mayHoldLatin = readings.some((reading) => MAY_HOLD_LATIN.test(textOf(reading)));
+  // Tesseract learned from the news, and prefers 빚 (debt) to 빛 (light). Names do not.
+  const name = vote(readings.map((reading) => respell(reading, '빚', '빛')));
+  const mayHoldLatin =
+    !IN_BRACKETS.test(textOf(name)) && readings.some((reading) => MAY_HOLD_LATIN.test(textOf(reading)));
   return mayHoldLatin ? mergeLatin(name, await readInPieces(models, show(FIRST_LOOK))) : name;
 }

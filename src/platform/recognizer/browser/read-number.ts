@@ -1,5 +1,5 @@
 import { isDigit, isHangul, SURE, textOf, weakest, type Glyph } from './glyphs';
-import { FIRST_LOOK, SECOND_LOOKS, type Show } from './looks';
+import { DIGIT_LOOK, SECOND_NUMBER_LOOKS, type Show } from './looks';
 import { mergeDigits } from './merge-digits';
 import type { Models } from './models';
 import { vote } from './vote';
@@ -14,10 +14,10 @@ export function holdsNumber(glyphs: readonly Glyph[]): boolean {
 
 /** Checks the Hangul model's first reading against the digit model's, and looks again where they differ. */
 export async function readNumber(models: Models, show: Show, hangul: Glyph[]): Promise<Glyph[]> {
-  const first = mergeDigits(hangul, await models.readDigits(show(FIRST_LOOK)));
+  const first = mergeDigits(hangul, await models.readDigits(show(DIGIT_LOOK)));
   if (weakest(first, /\d/) >= SURE || !isValue(first)) return first;
-  const others = SECOND_LOOKS.map(show).map(async (line) =>
-    mergeDigits(await models.readHangul(line), await models.readDigits(line)),
+  const others = SECOND_NUMBER_LOOKS.map(async (looks) =>
+    mergeDigits(await models.readHangul(show(looks.hangul)), await models.readDigits(show(looks.digits))),
   );
   return vote([first, ...(await Promise.all(others))]);
 }

@@ -43,6 +43,14 @@ test('a digit that both models only guess stays in doubt', () => {
 });
 
 test.each([
+  ['491', '8491'],
+  ['과,300', '8,300'],
+])('%s stays in doubt where the digit model guesses %s', (hangul, digits) => {
+  const guess = [...read(digits[0], 0.4), ...read(digits.slice(1))];
+  expect(outcomeOf(mergeDigits(read(hangul, 0.7), guess))).toEqual([hangul, 'in doubt']);
+});
+
+test.each([
   [['한빛약국', '한빛약국', '한빛약국'], 'sure'],
   [['한빚약국', '한빛악국', '한빛약극'], 'in doubt'],
   [['한약국', '한빛약국', '한빛약국인'], 'in doubt'],
