@@ -4,13 +4,17 @@ const { extname } = require('node:path');
 const { isIos } = require('./device');
 const { disk } = require('./disk.fake');
 
-/** `chosen` is `[{ name, bytes }]`. None cancels. */
-const documentPicker = { chosen: [] };
+const INBOX = `${disk.roots.temporary}app.id-Inbox/`;
+
+const documentPicker = {
+  /** `[{ name, bytes }]`. None cancels. */
+  chosen: [],
+  /** iOS does this by itself, about a minute after a pick. */
+  emptyInbox: () => disk.remove(INBOX),
+};
 
 function assetOf({ name, bytes }, copyToCache) {
-  const systemUri = isIos
-    ? `${disk.roots.temporary}app.id-Inbox/${encodeURIComponent(name)}`
-    : `content://documents/${randomUUID()}`;
+  const systemUri = isIos ? INBOX + encodeURIComponent(name) : `content://documents/${randomUUID()}`;
   const cacheUri = `${disk.roots.cache}DocumentPicker/${randomUUID()}${extname(name)}`;
   if (isIos) disk.write(systemUri, bytes);
   if (copyToCache) disk.write(cacheUri, bytes);

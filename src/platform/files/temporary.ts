@@ -8,8 +8,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { OUTGOING_FOLDER } from './path';
 
 const CACHE_FOLDERS = [OUTGOING_FOLDER, 'DocumentPicker', 'ImageManipulator', 'Print'];
-/** The cropper's folder, and the one where iOS puts its own copy of a picked document. */
-const SYSTEM_TEMPORARY_FOLDER = /^react-native-image-crop-picker$|-Inbox$/;
+const CROPPER_FOLDER = 'react-native-image-crop-picker';
 
 /** Android's camera shots and gallery copies. A root is empty on iOS and null without external storage. */
 const EXTERNAL_FOLDERS = [
@@ -18,12 +17,11 @@ const EXTERNAL_FOLDERS = [
 ];
 
 /** Every folder in which the app or one of its libraries leaves copies of the user's papers. */
-export function temporaryFolders(): (Directory | File)[] {
+export function temporaryFolders(): Directory[] {
   return [
     ...CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)),
-    ...new Directory(`file://${TemporaryDirectoryPath}`)
-      .list()
-      .filter(({ name }) => SYSTEM_TEMPORARY_FOLDER.test(name)),
+    new Directory(`file://${TemporaryDirectoryPath}`, CROPPER_FOLDER),
+    ...inboxes(),
     ...EXTERNAL_FOLDERS.flatMap(({ root, name }) => (root ? new Directory(`file://${root}`, name) : [])),
   ];
 }
@@ -36,6 +34,17 @@ export function discardTemporary(uri: string): void {
   } catch {
     // It is gone already, or the next launch sweeps it.
   }
+}
+
+export function emptyInbox(): void {
+  for (const { uri } of inboxes().flatMap((inbox) => inbox.list())) discardTemporary(uri);
+}
+
+/** Where iOS puts its own copy of a picked document. */
+function inboxes(): Directory[] {
+  return new Directory(`file://${TemporaryDirectoryPath}`)
+    .list()
+    .flatMap((entry) => (entry instanceof Directory && entry.name.endsWith('-Inbox') ? entry : []));
 }
 
 /** On iOS /var is a link to /private/var, and the system hands out both spellings. */

@@ -5,7 +5,7 @@ import { openCamera, openCropper, openPicker, type Image } from 'react-native-im
 
 import { Failure } from '@/domain/failure';
 
-import { discardTemporary } from '../files/temporary';
+import { discardTemporary, emptyInbox } from '../files/temporary';
 import { withSystemScreen } from '../lock/system-screens';
 import { FILE_KINDS } from './file-kinds';
 import type { PickedFile, Picker, PickerFailure } from './types';
@@ -76,8 +76,10 @@ export const picker: Picker = {
   },
 
   async pickFiles(kind) {
-    // iOS hands over a copy anyway, and would leave that behind if asked for another.
-    const result = await show(() => getDocumentAsync({ ...FILE_KINDS[kind], copyToCacheDirectory: !isIos }));
+    // iOS deletes the copy that it hands over after about a minute, even while it is being read.
+    const result = await show(() =>
+      getDocumentAsync({ ...FILE_KINDS[kind], copyToCacheDirectory: true }).finally(emptyInbox),
+    );
     return result?.assets?.map(({ uri, name }) => pickedFile(new File(uri), name)) ?? [];
   },
 

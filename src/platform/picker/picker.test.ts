@@ -46,6 +46,13 @@ test('documents keep their names, and leave no second copy', async () => {
   expect(await picker.pickFiles('backup')).toHaveLength(1);
 });
 
+test('a document can still be read when a passphrase took minutes to type', async () => {
+  documentPicker.chosen = named('backup.medclaim');
+  const [backup] = await picker.pickFiles('backup');
+  documentPicker.emptyInbox();
+  expect(await backup.read(0, 5)).toEqual(BYTES);
+});
+
 test('a crop is free-form, neither shrunk nor stretched, and leaves its source alone', async () => {
   disk.write(STORED.uri, BYTES);
   cropPicker.crop = (bytes) => bytes.slice(2);
