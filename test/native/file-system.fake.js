@@ -5,6 +5,9 @@ const { codedError, isIos } = require('./device');
 const { disk } = require('./disk.fake');
 const { faults } = require('./faults.fake');
 
+/** Android parses each URI with java.net.URI, which is stricter than the URL class that escaped it. */
+const ILLEGAL_IN_JAVA = /[\s"<>[\\\]^`{|}]/;
+
 class Entry {
   constructor(uri) {
     this.location = uri.replace(/\/$/, '');
@@ -12,6 +15,7 @@ class Entry {
 
   get path() {
     faults.assertAlive();
+    if (!isIos && ILLEGAL_IN_JAVA.test(this.location)) throw new Error('Illegal character in path');
     return disk.pathOf(this.location);
   }
 

@@ -27,6 +27,11 @@ test('a file is shared under its name, and stays until the sweep', async () => {
   await expect(file.share('Send')).rejects.toMatchObject({ code: 'shareFailed' });
 });
 
+test('brackets in a name do not stop the file', async () => {
+  await (await sharing.write('[본인].pdf', PDF, twoPieces)).share('Send');
+  expect(shareSheet.shared).toMatchObject([{ bytes: Uint8Array.of(1, 2, 3) }]);
+});
+
 test('two files of one name are kept apart', async () => {
   const first = await sharing.write('a.pdf', PDF, twoPieces);
   await sharing.write('a.pdf', PDF, twoPieces);
