@@ -13,7 +13,8 @@ import type { Printer, PrinterFailure } from './types';
 const TIMEOUT_MS = 30_000;
 
 async function print(html: string): Promise<Uint8Array<ArrayBuffer>> {
-  const { uri } = await printToFileAsync({ html: onPaper(html), ...A4_POINTS });
+  // Without a zoom, Android prints at the phone's text size, and the cover's rows outgrow their pages.
+  const { uri } = await printToFileAsync({ html: onPaper(html), ...A4_POINTS, textZoom: 100 });
   try {
     return await new File(uri).bytes();
   } finally {

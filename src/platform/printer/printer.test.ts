@@ -16,6 +16,11 @@ test('the pages are A4, may load nothing, and leave no file', async () => {
   expect(disk.list()).toEqual([]);
 });
 
+test("the phone's text size does not change the pages", async () => {
+  printService.fontScale = 1.3;
+  expect((await PDFDocument.load(await printer.toPdf(HTML))).getPageCount()).toBe(2);
+});
+
 test('a full disk is named', async () => {
   disk.fill();
   await expect(printer.toPdf(HTML)).rejects.toMatchObject({ code: 'storageFull' });
