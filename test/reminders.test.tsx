@@ -78,3 +78,11 @@ test('cases due together share one reminder, which a start puts back if the syst
   await launch();
   await waitFor(() => expect(scheduled()).toMatchObject([{ content: { data: { route: '/due' } } }]));
 });
+
+test('a start brings back a reminder that was silenced when the app was stopped by force', async () => {
+  await storeReceipts(['2025-03-10'], { claimWindowMonths: 3 });
+  notificationCenter.forceStop();
+  await (await launch()).reminders.reconcile();
+  notificationCenter.deliver(scheduled()[0].identifier);
+  expect(notificationCenter.shown).toHaveLength(1);
+});

@@ -17,6 +17,8 @@ import type { LedgerStore } from './ledger-store';
 export class RemindersStore {
   permission: NotificationPermission = 'undetermined';
   private readonly inTurn = pLimit(1);
+  /** Android drops the alarms of an app that is stopped by force, but still lists them. So each start sets all. */
+  private isListTrusted = false;
 
   constructor(
     private readonly database: Database,
@@ -73,7 +75,8 @@ export class RemindersStore {
     for (const id of scheduled) if (!byNotification.has(id)) await this.notifications.cancel(id);
 
     for (const [id, [first, ...others]] of byNotification) {
-      if (!first || first.fireAt <= now + SCHEDULING_MARGIN_MS || scheduled.includes(id)) continue;
+      if (!first || first.fireAt <= now + SCHEDULING_MARGIN_MS) continue;
+      if (this.isListTrusted && scheduled.includes(id)) continue;
       const route = others.length > 0 ? '/due' : `/case/${first.id}`;
       const content = { title: text.title, body: text.body(others.length + 1) };
       await this.notifications.schedule(
@@ -81,6 +84,7 @@ export class RemindersStore {
         text.channel,
       );
     }
+    this.isListTrusted = true;
   }
 
   private async store(wanted: readonly Reminder[], stored: readonly Reminder[]): Promise<void> {

@@ -6,8 +6,14 @@ const tapListeners = new Set();
 const notificationCenter = {
   /** Shows a scheduled notification, as if its time had come. */
   deliver(id) {
+    if (this.withoutAlarm.has(this.scheduled.get(id))) return;
     this.shown.push(this.scheduled.get(id));
     this.scheduled.delete(id);
+  },
+
+  /** Android cancels the alarms of an app that it stops by force. The library goes on listing their requests. */
+  forceStop() {
+    if (!isIos) this.withoutAlarm = new Set(this.scheduled.values());
   },
 
   /** With no listener yet, this is the tap that launches the app. */
@@ -29,6 +35,7 @@ beforeEach(() => {
     channels: new Map(),
     /** `{ identifier, content, trigger }` by id. `trigger.date` is in milliseconds. */
     scheduled: new Map(),
+    withoutAlarm: new Set(),
     shown: [],
     lastResponse: null,
   });
