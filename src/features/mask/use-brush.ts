@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, State, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -35,6 +35,8 @@ export function useBrush({ zoom: { view, toPage }, fitted, size, onStroke }: Bru
         .withTestId('brush')
         .minDistance(1)
         .onBegin((event) => {
+          // On iOS, fingers that land together are reported before the gesture begins.
+          if (event.numberOfPointers > 1) return;
           isDown.set(true);
           stroke.set({ points: [toPage(event)], width: size.get() / (fitted.width * view.get().scale) });
         })
@@ -48,8 +50,10 @@ export function useBrush({ zoom: { view, toPage }, fitted, size, onStroke }: Bru
           const { points, width } = stroke.get();
           if (isDown.get()) stroke.set({ points: [...points, toPage(event)], width });
         })
-        .onFinalize(() => {
-          if (isDown.get()) scheduleOnRN(onStroke, stroke.get());
+        .onFinalize(({ state }) => {
+          // The system took the touch, as for Android's back swipe. A tap "fails" instead, and leaves a dot.
+          if (state === State.CANCELLED) stroke.set(NO_STROKE);
+          else if (isDown.get()) scheduleOnRN(onStroke, stroke.get());
           isDown.set(false);
         }),
     [fitted, isDown, onStroke, size, stroke, toPage, view],
