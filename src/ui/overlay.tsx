@@ -3,6 +3,7 @@ import {
   createContext,
   use,
   useEffect,
+  useEffectEvent,
   useId,
   useState,
   type Dispatch,
@@ -10,7 +11,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Stack } from './layout';
 
@@ -19,45 +20,63 @@ export interface OverlayProps extends PropsWithChildren {
   onClose(): void;
 }
 
-const OpenCount = createContext<Dispatch<SetStateAction<number>>>(() => {});
+const SetOpenIds = createContext<Dispatch<SetStateAction<string[]>>>(() => {});
+const TopId = createContext<string | undefined>(undefined);
 
 /**
  * Draws overlays above its children. They are ordinary views, because a native modal would show through the
  * lock and the app switcher's cover, and on iOS would block a picker or share sheet opened from it.
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
-  const [openCount, setOpenCount] = useState(0);
+  const [[topId], setOpenIds] = useState<string[]>([]);
   return (
-    <OpenCount value={setOpenCount}>
-      <Stack grow aria-hidden={openCount > 0} collapsable={false}>
-        {children}
-      </Stack>
-      <PortalHost />
-    </OpenCount>
+    <SetOpenIds value={setOpenIds}>
+      <TopId value={topId}>
+        <Stack grow aria-hidden={topId !== undefined} collapsable={false}>
+          {children}
+        </Stack>
+        <PortalHost />
+      </TopId>
+    </SetOpenIds>
   );
 }
 
 /** Its children see the host's contexts, not the screen's: hand them a form's `control` as a prop. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  const setOpenCount = use(OpenCount);
+  const id = useId();
+  const setOpenIds = use(SetOpenIds);
+  const isOnTop = use(TopId) === id;
+  const close = useEffectEvent(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOpenCount((count) => count + 1);
-    return () => setOpenCount((count) => count - 1);
-  }, [setOpenCount]);
-
-  useEffect(() => {
+    setOpenIds((ids) => [id, ...ids]);
+    // The listener that was added last is asked first, so it is added only once.
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
-    return () => listener.remove();
-  }, [onClose]);
+    return () => {
+      listener.remove();
+      setOpenIds((ids) => ids.filter((each) => each !== id));
+    };
+  }, [id, setOpenIds]);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
 
   return (
-    <Portal name={useId()}>
-      <View role="dialog" aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <Portal name={id}>
+      <View
+        // The host draws its portals as a list, and gives them no keys.
+        key={id}
+        role="dialog"
+        aria-label={label}
+        aria-hidden={!isOnTop}
+        onAccessibilityEscape={onClose}
+        // A view that draws nothing is otherwise left out, and VoiceOver's escape gesture with it.
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     </Portal>
