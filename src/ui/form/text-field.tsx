@@ -82,7 +82,7 @@ export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> 
             box,
             large && styles.large,
             styles.input,
-            input.multiline && styles.multiline,
+            input.multiline ? styles.multiline : styles.oneLine,
             { color: colors.ink },
           ]}
           {...input}
@@ -127,5 +127,7 @@ const styles = StyleSheet.create({
   large: { minHeight: 58 },
   frame: { justifyContent: 'center' },
   unit: { position: 'absolute', right: space.lg, pointerEvents: 'none' },
+  // iOS puts all of a line's extra height above the text of an input.
+  oneLine: { lineHeight: undefined },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 });
