@@ -3,10 +3,11 @@ import pLimit from 'p-limit';
 
 import type { Page } from '@/domain/model/page';
 import { LOWEST_LEGIBLE, type WeighedImage } from '@/domain/report/grades';
-import { nullIfLost, type EncodedPage } from '@/jobs/pdf/encode-pages';
+import { nullIfLost } from '@/jobs/pdf/encode-pages';
 import type { Files } from '@/platform/files/types';
 
 import type { PagesStore } from './pages-store';
+import type { PdfRun } from './pdf-run';
 
 /** The image that each document would give a PDF, and what is known of its size. */
 export class ExportImages {
@@ -47,9 +48,11 @@ export class ExportImages {
   }
 
   /** It counts from the next weighing. */
-  learn({ image, grade, jpeg }: EncodedPage): void {
-    if (!jpeg) this.damaged.add(image.path);
-    else if (grade === LOWEST_LEGIBLE) this.fewestBytes.set(image.path, jpeg.length);
+  learn(encoded: PdfRun['encoded']): void {
+    for (const [path, { grade, bytes }] of encoded) {
+      if (!bytes) this.damaged.add(path);
+      else if (grade === LOWEST_LEGIBLE) this.fewestBytes.set(path, bytes);
+    }
   }
 
   private async imageOf(id: string): Promise<WeighedImage | null> {

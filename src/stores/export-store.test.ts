@@ -1,4 +1,5 @@
 import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
+import { when } from 'mobx';
 import { createHash } from 'node:crypto';
 
 import { changeSettings, setRules } from '@/domain/changes/settings';
@@ -30,13 +31,13 @@ const uriOf = ({ id }, which) => disk.roots.document + app.pages.get(id)[which];
 const exportedCount = () => [...app.ledger.current.cases.values()].filter((each) => each.exported).length;
 
 async function open(request = {}) {
-  const store = new ExportStore(app, request);
+  const store = new ExportStore(app, coverWords.en, request);
   await store.refresh();
   return store;
 }
 
 const write = (store, options) =>
-  store.write({ words: coverWords.en, signal: new AbortController().signal, onProgress() {}, ...options });
+  store.write({ signal: new AbortController().signal, onProgress() {}, ...options });
 
 /** About 300 kB that no encoder can do much with. */
 function noise(side = 600) {
@@ -55,9 +56,11 @@ describe('choosing', () => {
     const march = await saveReceipt(app, day(2));
     await app.ledger.apply(markSubmitted([submitted.caseId]));
     const chosen = (...named) =>
-      new ExportStore(app, named.length > 0 ? { caseIds: named.map(({ caseId }) => caseId) } : {}).chosen.map(
-        ({ id }) => id,
-      );
+      new ExportStore(
+        app,
+        coverWords.en,
+        named.length > 0 ? { caseIds: named.map(({ caseId }) => caseId) } : {},
+      ).chosen.map(({ id }) => id);
 
     expect(chosen()).toEqual([march.caseId, january.caseId]);
     expect(chosen(draft, submitted, { caseId: 'gone' })).toEqual([draft.caseId]);
@@ -198,6 +201,48 @@ test('cancelling, or running out of space, leaves no file and no record', async 
     await expect(write(store)).rejects.toMatchObject({ code: 'storageFull' });
     expect([disk.list(`${disk.roots.cache}outgoing`), exportedCount()]).toEqual([[], 0]);
   }
+});
+
+test('a PDF made ahead is painted, counts only once it is asked for, and goes if it never is', async () => {
+  const { id } = await saveReceipt(app, {}, { facts: { idRegions: [NUMBER], checkedByEye: true } });
+  const store = new ExportStore(app, coverWords.en, {});
+  const stop = store.makeAhead();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  await store.refresh();
+  await jest.advanceTimersByTimeAsync(1000);
+  jest.useRealTimers();
+  expect(printService.jobs).toEqual([]);
+
+  const paint = async (facts) => {
+    await app.pages.update(id, facts);
+    await store.refresh();
+    await when(() => store.exactBytes);
+  };
+  await paint(COVERED);
+  expect([outgoing().map(({ length }) => length), exportedCount()]).toEqual([[store.exactBytes], 0]);
+  await write(store);
+  expect([printService.jobs.length, exportedCount()]).toEqual([1, 1]);
+
+  await paint({ strokes: [...COVERED.strokes, ...COVERED.strokes] });
+  expect(outgoing()).toHaveLength(2);
+  stop();
+  await store.refresh();
+  expect(outgoing()).toHaveLength(1);
+  expect(brightestIn((await readPdf(outgoing()[0])).jpegs[0], NUMBER)).toBeLessThan(PAINT);
+});
+
+test('a PDF made ahead is not used once a page has been painted on', async () => {
+  const { id } = await saveReceipt(app, {}, { facts: { checkedByEye: true } });
+  const store = new ExportStore(app, coverWords.en, {});
+  const stop = store.makeAhead();
+  await store.refresh();
+  await when(() => store.exactBytes);
+  await app.pages.update(id, COVERED);
+  await write(store);
+  stop();
+
+  expect(outgoing()).toHaveLength(1);
+  expect(brightestIn((await readPdf(outgoing()[0])).jpegs[0], NUMBER)).toBeLessThan(PAINT);
 });
 
 describe('the size limit', () => {

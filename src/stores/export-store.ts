@@ -1,10 +1,9 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 
 import type { CaseSummary } from '@/domain/cases/summary';
 import { recordExport } from '@/domain/changes/submissions';
 import { planYearOf } from '@/domain/claims/plan-year';
-import { sortBy, unique } from '@/domain/collections';
-import { isFailure } from '@/domain/failure';
+import { sortBy, sumBy, unique } from '@/domain/collections';
 import { maskStateOf, type MaskState } from '@/domain/masking/mask-state';
 import type { Case } from '@/domain/model/case';
 import type { Document } from '@/domain/model/document';
@@ -13,16 +12,14 @@ import { draftClaim, pagesOf, type Claim, type ClaimPage } from '@/domain/report
 import type { CoverWords } from '@/domain/report/cover/words';
 import { forecastSize, splitClaim, type SizeForecast } from '@/domain/report/file-size';
 import { MEGABYTE } from '@/domain/report/grades';
-import type { EncodedPage } from '@/jobs/pdf/encode-pages';
-import { writeClaim } from '@/jobs/pdf/write-claim';
 import type { Platform } from '@/platform';
-import type { OutgoingFile } from '@/platform/sharing/types';
 
 import type { ClaimsStore } from './claims-store';
 import type { ClockStore } from './clock-store';
 import { ExportImages } from './export-images';
 import type { LedgerStore } from './ledger-store';
 import type { PagesStore } from './pages-store';
+import { keyOf, PdfRun, type PdfOrder, type RunOutcome } from './pdf-run';
 
 interface ExportNeeds {
   platform: Platform;
@@ -33,13 +30,12 @@ interface ExportNeeds {
 }
 
 export interface WriteOptions {
-  words: CoverWords;
   signal: AbortSignal;
   onProgress(pagesDone: number): void;
 }
 
-/** What may come to light only while the pages are encoded. The next `refresh` brings it into the claim. */
-export type Setback = 'imagesLost' | 'tooLarge';
+/** Ticking several cases in a row starts one PDF, not several. */
+const SETTLING_MS = 500;
 
 /** One visit to Export: the cases chosen, and the PDF that they would make. */
 export class ExportStore {
@@ -48,17 +44,22 @@ export class ExportStore {
   private chosenIds: ReadonlySet<string>;
   private readonly repeatedIds: ReadonlySet<string> | null;
   private readonly images: ExportImages;
+  private run: PdfRun | null = null;
+  private madeAhead: { key: string; bytes: number } | null = null;
 
   constructor(
     private readonly app: ExportNeeds,
+    private readonly words: CoverWords,
     request: ExportRequest,
   ) {
     const repeated = casesToRepeat(app.ledger.current, request);
     this.repeatedIds = repeated && new Set(repeated.map(({ id }) => id));
     this.chosenIds = new Set(firstChoice(this.offered, request).map(({ id }) => id));
     this.images = new ExportImages(app.pages, app.platform.files);
-    makeAutoObservable<this, 'app' | 'chosenIds' | 'repeatedIds' | 'pagesThatAre'>(this, {
+    makeAutoObservable<this, 'app' | 'words' | 'run' | 'chosenIds' | 'repeatedIds' | 'pagesThatAre'>(this, {
       app: false,
+      words: false,
+      run: false,
       repeatedIds: false,
       chosenIds: observableRef,
       isChosen: false,
@@ -155,34 +156,91 @@ export class ExportStore {
     return this.images.weigh(ids);
   }
 
-  /** Makes the files, and stores what their covers show. Unless it answers with files, it leaves none. */
-  async write({ words, signal, onProgress }: WriteOptions): Promise<OutgoingFile[] | Setback | 'cancelled'> {
+  /** The file's true size, once it has been made ahead. */
+  get exactBytes(): number | null {
+    return this.madeAhead && this.madeAhead.key === this.keyToMakeAhead ? this.madeAhead.bytes : null;
+  }
+
+  /**
+   * Makes the PDF while the user is still looking the claim over, so that it is there when they ask for it.
+   * Returns a function that stops, and removes a file that was never asked for.
+   */
+  makeAhead(): () => void {
+    const stop = reaction(
+      () => this.keyToMakeAhead,
+      (key) => (key ? void this.runAhead() : this.dropUnaskedRun()),
+      { delay: SETTLING_MS },
+    );
+    return () => {
+      stop();
+      this.dropUnaskedRun();
+    };
+  }
+
+  /** Gives the files, and stores what their covers show. After a setback, the claim shows what was learnt. */
+  async write({ signal, onProgress }: WriteOptions): Promise<RunOutcome> {
     // No image is taken on trust from before this moment: it may have been painted on since.
     await this.refresh();
-    const { parts, limit, claim } = this;
-    const done = new Set<string>();
-    const onPage = (page: EncodedPage): void => {
-      this.images.learn(page);
-      onProgress(done.add(page.image.path).size);
-    };
+    if (signal.aborted) return 'cancelled';
+    const { cases } = this.claim;
+    const run = this.runFor(this.order);
+    run.onProgress = onProgress;
+    onProgress(run.encoded.size);
 
-    const files: OutgoingFile[] = [];
+    const cancel = (): void => void run.discard();
+    signal.addEventListener('abort', cancel);
+    let isKept = false;
     try {
-      for (const part of parts) {
-        const file = await writeClaim(this.app.platform, part, { words, limit, signal, onPage });
-        files.push(file);
-        if (signal.aborted) return 'cancelled';
-        if (file.size > limit && wasGuessedToFit(part, limit)) return 'tooLarge';
-      }
-      await this.app.ledger.apply(recordExport(claim.cases));
-      return files.splice(0);
-    } catch (error) {
+      const outcome = await run.outcome.finally(() => signal.removeEventListener('abort', cancel));
       if (signal.aborted) return 'cancelled';
-      if (isFailure(error, 'imageUnreadable')) return 'imagesLost';
-      throw error;
+      await (Array.isArray(outcome) ? this.app.ledger.apply(recordExport(cases)) : this.learnFrom(run));
+      isKept = true;
+      return outcome;
     } finally {
-      await Promise.all(files.map((file) => file.discard()));
+      if (!isKept) await run.discard();
     }
+  }
+
+  private get order(): PdfOrder {
+    return { parts: this.parts, limit: this.limit, words: this.words };
+  }
+
+  /** Nothing is made unasked that could show an ID number, or that is more than one file's work. */
+  private get keyToMakeAhead(): string | null {
+    const isSettled = this.chosen.length > 0 && this.staleIds.length === 0;
+    const isSafe = this.exposed.length + this.unchecked.length === 0;
+    return isSettled && isSafe && this.forecast.mayFit ? keyOf(this.order) : null;
+  }
+
+  private async runAhead(): Promise<void> {
+    if (this.run?.key === this.keyToMakeAhead) return;
+    const run = this.runFor(this.order);
+    try {
+      const outcome = await run.outcome;
+      if (Array.isArray(outcome)) {
+        runInAction(() => (this.madeAhead = { key: run.key, bytes: sumBy(outcome, ({ size }) => size) }));
+      } else if (outcome !== 'cancelled') await this.learnFrom(run);
+    } catch {
+      // It is tried again when the user asks, who then hears of any failure.
+      if (this.run === run) this.run = null;
+    }
+  }
+
+  /** The run that was begun ahead for this order, or else a new one. */
+  private runFor(order: PdfOrder): PdfRun {
+    if (this.run?.key === keyOf(order) && !this.run.onProgress) return this.run;
+    this.dropUnaskedRun();
+    return (this.run = new PdfRun(this.app.platform, order));
+  }
+
+  private dropUnaskedRun(): void {
+    if (!this.run?.onProgress) void this.run?.discard();
+    this.run = null;
+  }
+
+  private learnFrom(run: PdfRun): Promise<void> {
+    this.images.learn(run.encoded);
+    return this.refresh();
   }
 
   private pagesThatAre(state: MaskState): ClaimPage[] {
@@ -191,10 +249,4 @@ export class ExportStore {
       return page && maskStateOf(page, document.type) === state;
     });
   }
-}
-
-function wasGuessedToFit(part: Claim, limit: number): boolean {
-  return (
-    forecastSize(part, limit).mayFit && pagesOf(part).some(({ image }) => image.fewestBytes === undefined)
-  );
 }

@@ -26,14 +26,16 @@ export const ClaimCard = observer(function ClaimCard({ store }: { store: ExportS
   const words = useText(coverWords);
   const { line, fill } = useColors();
   const [isPreviewOpen, setPreviewOpen] = useState(false);
-  const { claim, chosen, parts, limit } = store;
+  const { claim, chosen, parts, limit, exactBytes } = store;
   const pages = useMemo(() => previewOf(parts, words), [parts, words]);
   const [first] = pages;
 
   const describe = (): string => {
     if (chosen.length === 0) return text.noneChosen;
     if (claim.cases.length < chosen.length) return text.weighing;
-    const size = text.about(text.size(sumBy(parts, (part) => forecastSize(part, limit).bytes)));
+    const size = exactBytes
+      ? text.size(exactBytes)
+      : text.about(text.size(sumBy(parts, (part) => forecastSize(part, limit).bytes)));
     const files = parts.length > 1 && text.fileCount(parts.length);
     return [text.caseCount(chosen.length), text.pageCount(pages.length), size, files]
       .filter(Boolean)

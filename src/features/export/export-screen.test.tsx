@@ -24,7 +24,7 @@ test('on a phone: from the warning to the share sheet, then submitted, short-pai
   expect(notificationCenter.scheduled.size).toBe(1);
 
   renderApp('/export');
-  await screen.findByText(/^1 case · 2 pages · about/);
+  await screen.findByText(/^1 case · 2 pages/);
   const preview = decodeURIComponent(
     screen.getByLabelText('Cover', { includeHiddenElements: true }).props.source.uri,
   );

@@ -4,6 +4,7 @@ import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
+import { coverWords } from '@/i18n/cover';
 import { exportText } from '@/i18n/export';
 import { useText } from '@/i18n/language';
 import { ExportStore } from '@/stores/export-store';
@@ -25,10 +26,11 @@ import { UnmarkedNotices } from './unmarked-notices';
 function useExportStore(): ExportStore {
   const app = useApp();
   const attempt = useAttempt(useText(exportText).failures);
+  const words = useText(coverWords);
   const { cases, submission } = useLocalSearchParams<{ cases?: string; submission?: string }>();
   const store = useMemo(
-    () => new ExportStore(app, { caseIds: cases?.toString().split(','), submissionId: submission }),
-    [app, cases, submission],
+    () => new ExportStore(app, words, { caseIds: cases?.toString().split(','), submissionId: submission }),
+    [app, words, cases, submission],
   );
   useEffect(
     () =>
@@ -39,6 +41,7 @@ function useExportStore(): ExportStore {
       ),
     [attempt, store],
   );
+  useEffect(() => store.makeAhead(), [store]);
   return store;
 }
 

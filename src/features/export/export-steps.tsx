@@ -3,7 +3,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { pagesOf } from '@/domain/report/claim';
-import { coverWords } from '@/i18n/cover';
 import { exportText } from '@/i18n/export';
 import { useText } from '@/i18n/language';
 import type { OutgoingFile } from '@/platform/sharing/types';
@@ -35,7 +34,6 @@ export const ExportSteps = observer(function ExportSteps({
   onStep,
 }: ExportStepsProps): ReactNode {
   const text = useText(exportText);
-  const words = useText(coverWords);
   const dialog = useDialog();
   const attempt = useAttempt(text.failures);
   const progress = useProgress();
@@ -48,13 +46,12 @@ export const ExportSteps = observer(function ExportSteps({
     // The cover is the last step.
     const steps = pagesOf(store.claim).length + 1;
     const written = await progress.during(text.generating, steps, (signal, onProgress) =>
-      store.write({ words, signal, onProgress }),
+      store.write({ signal, onProgress }),
     );
     if (Array.isArray(written)) {
       onStep(written);
       await written[0]?.share(text.share);
     } else if (written !== 'cancelled') {
-      await store.refresh();
       if (!(await dialog.confirm(setbacks[written]()))) return;
       if (written === 'tooLarge') store.allowSplit(true);
       await write();

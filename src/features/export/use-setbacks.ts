@@ -2,7 +2,8 @@ import { serviceDateOf } from '@/domain/model/document';
 import { exportText } from '@/i18n/export';
 import type { Explanation } from '@/i18n/failures';
 import { useText } from '@/i18n/language';
-import type { ExportStore, Setback } from '@/stores/export-store';
+import type { ExportStore } from '@/stores/export-store';
+import type { Setback } from '@/stores/pdf-run';
 
 import { useNames } from '../cases/use-names';
 
