@@ -168,6 +168,13 @@ describe('a masked page', () => {
   });
 });
 
+test('a case ticked at the last moment does not slip past the warning', async () => {
+  await saveReceipt(app, {}, { facts: { idRegions: [NUMBER] } });
+  const store = await open({ caseIds: [] });
+  store.choose(store.offered, true);
+  expect([await write(store), outgoing()]).toEqual(['newWarning', []]);
+});
+
 test('images that are gone or damaged are named, and the rest is exported', async () => {
   const [gone, cut] = [await saveReceipt(app, day(0)), await saveReceipt(app, day(1))];
   await saveReceipt(app, day(2));

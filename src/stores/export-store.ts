@@ -139,6 +139,11 @@ export class ExportStore {
     return this.pagesThatAre('unchecked');
   }
 
+  /** The pages that call for a warning. */
+  get doubtfulIds(): string[] {
+    return [...this.exposed, ...this.unchecked].map(({ document }) => document.id);
+  }
+
   get withoutImage(): Document[] {
     return this.claim.cases.flatMap((each) => each.withoutImage);
   }
@@ -178,10 +183,13 @@ export class ExportStore {
   }
 
   /** Gives the files, and stores what their covers show. After a setback, the claim shows what was learnt. */
-  async write({ signal, onProgress }: WriteOptions): Promise<RunOutcome> {
+  async write({ signal, onProgress }: WriteOptions): Promise<RunOutcome | 'newWarning'> {
+    const warnedOf = new Set(this.doubtfulIds);
     // No image is taken on trust from before this moment: it may have been painted on since.
     await this.refresh();
     if (signal.aborted) return 'cancelled';
+    // A case that was ticked a moment ago comes into the claim only now.
+    if (this.doubtfulIds.some((id) => !warnedOf.has(id))) return 'newWarning';
     const { cases } = this.claim;
     const run = this.runFor(this.order);
     run.onProgress = onProgress;
@@ -208,7 +216,7 @@ export class ExportStore {
   /** Nothing is made unasked that could show an ID number, or that is more than one file's work. */
   private get keyToMakeAhead(): string | null {
     const isSettled = this.chosen.length > 0 && this.staleIds.length === 0;
-    const isSafe = this.exposed.length + this.unchecked.length === 0;
+    const isSafe = this.doubtfulIds.length === 0;
     return isSettled && isSafe && this.forecast.mayFit ? keyOf(this.order) : null;
   }
 

@@ -51,6 +51,8 @@ export const ExportSteps = observer(function ExportSteps({
     if (Array.isArray(written)) {
       onStep(written);
       await written[0]?.share(text.share);
+    } else if (written === 'newWarning') {
+      onStep('warning');
     } else if (written !== 'cancelled') {
       if (!(await dialog.confirm(setbacks[written]()))) return;
       if (written === 'tooLarge') store.allowSplit(true);
@@ -61,7 +63,7 @@ export const ExportSteps = observer(function ExportSteps({
   const exportIfSafe = (): unknown =>
     attempt(async () => {
       await store.refresh();
-      if (store.exposed.length + store.unchecked.length > 0) onStep('warning');
+      if (store.doubtfulIds.length > 0) onStep('warning');
       else await write();
     });
   const coverAndGoOn = async (): Promise<void> => {

@@ -5,7 +5,7 @@ import type { ClaimCase } from '../claim';
 import { reasonsOf } from '../reasons';
 import { figureCells } from './figure-cells';
 import { LAST_COLUMN } from './people-table';
-import { cell, linesIn, TABLE, tableRow, together, type Block, type LongTable } from './table';
+import { cell, linesIn, TABLE, tableRow, together, type Block, type Cell, type LongTable } from './table';
 import type { CoverWords } from './words';
 
 const WIDTHS = { number: 36, patient: 60, date: 88 };
