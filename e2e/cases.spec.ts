@@ -112,6 +112,8 @@ test('after a save the new card is in view, whatever its year, and large text br
   }
   await expect(cards(page)).toHaveText([/Aug 21, 2023/]);
   await expect(cards(page)).toBeInViewport({ ratio: 1 });
+  await cards(page).tap();
+  await expect(button(page, 'Details')).toBeInViewport({ ratio: 1 });
 
   await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
   const linesOf = (element) => element.clientHeight / parseFloat(getComputedStyle(element).lineHeight);

@@ -19,7 +19,8 @@ export const estimateText = defineMessages({
     }),
     why: {
       paid: (documents: number) => `The sum of ${counted(documents, 'document')} with an amount`,
-      deductible: (amount: string) => `Up to ${amount} a case, shared with its supplements`,
+      deductible: (amount: string) => `Up to ${amount} a case`,
+      supplement: 'A supplement bears only what its first case left of it',
       ownShare: (name: string, percent: number) => `The plan pays ${percent}% for ${name}`,
       overLimit: (amount: string) => `The plan pays up to ${amount} a year`,
       frozen: 'Submitted cases keep the amounts that they were submitted with.',
@@ -43,7 +44,8 @@ export const estimateText = defineMessages({
     }),
     why: {
       paid: (documents) => `금액이 있는 서류 ${documents}장의 합계`,
-      deductible: (amount) => `추가 청구를 포함해 한 건에 ${amount}까지`,
+      deductible: (amount) => `한 건에 ${amount}까지`,
+      supplement: '추가 청구는 처음 건에서 못 뺀 만큼만 빼요',
       ownShare: (name, percent) => `${name}: ${percent}% 지원`,
       overLimit: (amount) => `한 해에 ${amount}까지 지원`,
       frozen: '제출한 건은 제출할 때의 금액 그대로 계산해요.',

@@ -41,7 +41,11 @@ export const CaseCard = observer(function CaseCard({ expanded, ...props }: CaseC
   const attempt = useAttempt();
   const names = useNames();
   const isExpanded = computed(() => expanded.has(summary.id)).get();
-  const toggle = action(() => expanded.delete(summary.id) || expanded.add(summary.id));
+  const toggle = action(() => {
+    if (expanded.delete(summary.id)) return;
+    expanded.add(summary.id);
+    drag.surface.showOnceOpen(summary.id);
+  });
 
   return (
     <View role="article" aria-label={names.ofCase(summary)} style={styles.cell}>

@@ -23,7 +23,7 @@ interface CaseListProps {
 
 export const CaseList = observer(function CaseList({ drag, onMenu }: CaseListProps): ReactNode {
   const { estimate, dueSoon } = useApp().claims;
-  const { list, view, onMetricsChange } = drag.surface;
+  const { list, view, onMetricsChange, onItemSizeChanged } = drag.surface;
   const [expanded] = useState(() => observable.set<string>());
   const items = useWhileFocused(useMemo(() => listItemsOf(estimate.cases, dueSoon), [estimate, dueSoon]));
   // The gesture belongs to the card that it began on, so that card must outlast any scrolling.
@@ -59,6 +59,7 @@ export const CaseList = observer(function CaseList({ drag, onMenu }: CaseListPro
         ListHeaderComponent={ListHeader}
         ListFooterComponent={ListFooter}
         onMetricsChange={onMetricsChange}
+        onItemSizeChanged={onItemSizeChanged}
         onLoad={onLoad}
       />
     </View>

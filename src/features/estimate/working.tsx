@@ -36,7 +36,10 @@ export function Working({ cases, rules }: WorkingProps): ReactNode {
   const reasons: Record<SumLine, string[]> = {
     paid: paidFor.length > 1 ? [why.paid(paidFor.length)] : [],
     excluded: [],
-    deductible: openWith('deductible').map(() => why.deductible(won(rules.deductiblePerCase))),
+    deductible: [
+      ...openWith('deductible').map(() => why.deductible(won(rules.deductiblePerCase))),
+      ...cases.filter((each) => each.supplementOf && rules.deductiblePerCase > 0).map(() => why.supplement),
+    ],
     ownShare: openWith('ownShare').map(({ person }) => why.ownShare(person.label, person.sharePercent)),
     overLimit: openWith('overLimit').map(() => why.overLimit(won(rules.annualLimit))),
   };

@@ -51,6 +51,13 @@ export function SearchBox({ value, onChange }: { value: string; onChange(typed: 
 const styles = StyleSheet.create({
   box: { paddingVertical: 0, paddingHorizontal: space.md },
   clear: { marginRight: -space.sm },
-  // The box's border shows the focus.
-  input: { flex: 1, alignSelf: 'stretch', minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  // The box's border shows the focus. With a line height, iOS would draw the text too low.
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    lineHeight: undefined,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

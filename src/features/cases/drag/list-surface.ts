@@ -17,10 +17,22 @@ export class ListSurface {
   /** The view that the list fills. */
   readonly view = createRef<View>();
   private headerHeight = 0;
+  private openingId: string | null = null;
 
   readonly onMetricsChange = ({ headerSize }: { headerSize: number }): void => {
     this.headerHeight = headerSize;
   };
+
+  readonly onItemSizeChanged = ({ itemKey, index }: { itemKey: string; index: number }): void => {
+    if (itemKey !== this.openingId) return;
+    this.openingId = null;
+    requestAnimationFrame(() => void this.list.current?.scrollIndexIntoView({ index, animated: false }));
+  };
+
+  /** Brings the rows of a card that is being expanded into view, once they have been laid out. */
+  showOnceOpen(caseId: string): void {
+    this.openingId = caseId;
+  }
 
   measure(onMeasured: (frame: Rect) => void): void {
     this.view.current?.measure((_left, _top, width, height, x, y) => onMeasured({ x, y, width, height }));
