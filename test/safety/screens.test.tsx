@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { hide as hideSplash } from 'expo-splash-screen';
+import { readFileSync } from 'node:fs';
 import { AppState } from 'react-native';
 
 import { changeSettings, setRules } from '@/domain/changes/settings';
@@ -17,6 +18,7 @@ import { notificationCenter } from '../native/notifications.fake';
 import { appWindow } from '../native/screen-capture.fake';
 import { shareSheet } from '../native/sharing.fake';
 import { launch, press, quit, renderApp, saveReceipt } from '../support/app';
+import { importPhoto } from '../support/household';
 import { DATABASE, filesHolding, PASSPHRASE, query, settle } from '../support/stored';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: jest.fn() }));
@@ -92,6 +94,16 @@ test('a backup leaves by the share sheet, and comes back after Delete all data o
   await press('Replace');
   await screen.findByText('The backup is restored');
   expect(query('SELECT institutionName FROM documents')).toEqual([{ institutionName: '새봄내과의원' }]);
+});
+
+test('a restore asks before it replaces photos that only wait for review', async () => {
+  await store(importPhoto);
+  renderApp();
+  await restore(readFileSync('test/fixtures/format-1/backup.medclaim'));
+  await screen.findByText('Replace the data on this device?');
+  await press('Cancel');
+  await screen.findByText('It replaces the 1 document on this device');
+  expect(query('SELECT id FROM pages')).toHaveLength(1);
 });
 
 describe('onlookers', () => {

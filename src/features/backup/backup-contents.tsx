@@ -28,8 +28,8 @@ export function BackupContents({ backup, onBack }: { backup: CheckedBackup; onBa
   const text = useText(restoreText);
   const restoring = useLongWork(text.restoring);
   const { createdAt, rowCounts } = backup.manifest;
-  const documents = app?.ledger.current.documents.size;
-  const loss = documents === undefined ? text.replacesUnreadable : documents > 0 && text.replaces(documents);
+  const documents = app && app.ledger.current.documents.size + app.queue.drafts.length;
+  const loss = documents === null ? text.replacesUnreadable : documents > 0 && text.replaces(documents);
 
   const replaceData = async (progress: Progress): Promise<void> => {
     const { platform } = launcher;
