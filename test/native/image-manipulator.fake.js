@@ -104,7 +104,8 @@ class ImageRef extends SharedObject {
     try {
       disk.append(uri, bytes);
     } catch (error) {
-      throw codedError('ERR_IMAGE_WRITE_FAILED', error.message);
+      // Android's encoder only returns false on a full disk, and the library does not look.
+      if (isIos || disk.free > 0) throw codedError('ERR_IMAGE_WRITE_FAILED', error.message);
     }
     return { uri, width: this.width, height: this.height };
   }

@@ -67,8 +67,8 @@ test.each([PHOTO, `${PHOTO}-missing`, 'https://example.invalid/photo.jpg'])(
   },
 );
 
-test('a full disk is named', async () => {
+test.each([0, 400])('a disk with %i bytes left is named as full, and gives no cut image', async (left) => {
   disk.write(PHOTO, markedImage('JPEG'));
-  disk.fill();
+  disk.fill(left);
   await expect(images.toJpeg(PHOTO, FULL)).rejects.toMatchObject({ code: 'storageFull' });
 });

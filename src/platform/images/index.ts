@@ -1,8 +1,10 @@
 import { File } from 'expo-file-system';
 import { SaveFormat, type ImageResult } from 'expo-image-manipulator';
 
-import { headerOf } from '@/domain/image-file';
+import { Failure, type StorageFailure } from '@/domain/failure';
+import { faultOfImage, headerOf } from '@/domain/image-file';
 
+import { explainWriteError } from '../files/write-file';
 import { failAsUnreadable, withEditedFile } from './edit-file';
 import { decodeToGrey, flattenToJpeg } from './skia-pixels';
 import type { Images, Jpeg } from './types';
@@ -26,5 +28,8 @@ async function isJpeg(uri: string): Promise<boolean> {
 }
 
 async function load({ uri, width, height }: ImageResult): Promise<Jpeg> {
-  return { width, height, bytes: await new File(uri).bytes() };
+  const bytes = await new File(uri).bytes();
+  // On a full disk Android stops short and says nothing, and half a receipt would be stored.
+  if (faultOfImage(bytes)) throw explainWriteError(new Failure<StorageFailure>('imageUnreadable'));
+  return { width, height, bytes };
 }
