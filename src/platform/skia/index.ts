@@ -1,7 +1,6 @@
-import * as skiaModule from '@shopify/react-native-skia';
+import type { SkiaLoader, SkiaModule } from './types';
 
-import type { SkiaLoader } from './types';
+let loading: Promise<SkiaModule> | undefined;
 
-const loaded = Promise.resolve(skiaModule);
-
-export const skia: SkiaLoader = { load: () => loaded };
+/** Importing Skia starts its native side, which the first screen does not need. */
+export const skia: SkiaLoader = { load: () => (loading ??= import('@shopify/react-native-skia')) };
