@@ -7,5 +7,6 @@ export function font(fontSize: number, lineHeight: number): TextStyle {
 
 /** Props that shrink a short text where it would not fit on one line of a card. */
 export function fitOnOneLine(_text: string, _style: TextStyle): TextProps {
-  return { numberOfLines: 1, adjustsFontSizeToFit: true };
+  // A fixed line height that rounding leaves a hair too tall never fits, and iOS shrinks the text to 4 points.
+  return { numberOfLines: 1, adjustsFontSizeToFit: true, style: { lineHeight: undefined } };
 }
