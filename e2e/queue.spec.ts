@@ -4,7 +4,7 @@ import { pointIn } from '../dev/finger';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
 import { draftOf, visitFile } from './support/drafts';
-import { button, importFiles, storedPageSizes } from './support/intake';
+import { button, dateField, importFiles, storedPageSizes } from './support/intake';
 import { expect, test } from './support/test';
 
 const file = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
@@ -76,6 +76,9 @@ test('a batch goes on past bad files, is cropped and turned, and survives a relo
   await finger.swipe(await pointIn(button(page, 'Bottom right corner')), middle);
   await button(page, 'Skip cropping for all 3').tap();
   await expect(page.getByText('No text was found')).toBeVisible();
+  await button(page, 'Save').tap();
+  await expect(dateField(page, 'Treatment date')).toBeFocused();
+  await expect(dateField(page, 'Treatment date')).toBeInViewport({ ratio: 1 });
   const cropped = (await storedPageSizes(page)).find(({ width }) => width !== 400);
   expect([cropped.width / 600, cropped.height / 400]).toEqual([
     expect.closeTo(0.5, 1),

@@ -1,5 +1,12 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TARGET } from './theme';
 import { useAttempt } from './use-attempt';
@@ -8,6 +15,7 @@ import { useAttempt } from './use-attempt';
 export type PressHandler = () => unknown;
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  ref?: Ref<View>;
   onPress: PressHandler;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode | ((isBusy: boolean) => ReactNode);

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import type { Point, Rect, Size } from '@/domain/geometry';
@@ -38,6 +38,7 @@ function FittedViewer({
   fitted,
 }: PageViewerProps & Fit): ReactNode {
   const words = useText(terms);
+  const [loadedPath, setLoadedPath] = useState<string>();
   const zoom = useZoom(frame, fitted, 1);
   const { show, toPage } = zoom;
   useEffect(() => show(focus), [show, focus]);
@@ -53,8 +54,8 @@ function FittedViewer({
 
   return (
     <ZoomedPage zoom={zoom} fitted={fitted} gesture={tap}>
-      <StoredImage path={image.path} label={label} />
-      {textBoxes && <Outlines rects={textBoxes} look="text" size={fitted} />}
+      <StoredImage path={image.path} label={label} onLoad={() => setLoadedPath(image.path)} />
+      {loadedPath === image.path && textBoxes && <Outlines rects={textBoxes} look="text" size={fitted} />}
       {focus && <Outlines rects={[focus]} look="focus" size={fitted} />}
       <IdOutlines regions={exposed} label={words.maskState.exposed} size={fitted} />
     </ZoomedPage>

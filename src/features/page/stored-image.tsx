@@ -32,10 +32,11 @@ interface StoredImageProps {
   /** Empty where the text beside the image says what it is. */
   label?: string;
   fit?: 'contain' | 'cover';
+  onLoad?(): void;
 }
 
 /** The only way that a receipt is shown. It fills its parent. */
-export function StoredImage({ path, label = '', fit = 'contain' }: StoredImageProps): ReactNode {
+export function StoredImage({ path, label = '', fit = 'contain', onLoad }: StoredImageProps): ReactNode {
   const uri = useStoredUri(path);
   const { fileMissing } = useText(failures);
 
@@ -52,6 +53,7 @@ export function StoredImage({ path, label = '', fit = 'contain' }: StoredImagePr
           alt={label}
           accessibilityLabel={label}
           contentFit={fit}
+          onLoad={onLoad}
           // A cached copy would outlive the file, unmasked.
           cachePolicy="none"
           // Zooming in needs every pixel.

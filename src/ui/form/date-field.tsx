@@ -29,7 +29,10 @@ export function DateField<Form extends FieldValues>(props: DateFieldProps<Form>)
   const { control, name, today, near, brief, onFocus, ...frame } = props;
   const text = useText(calendarText);
   const format = useText(formats);
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
   const date: IsoDate | null = field.value;
   const error = fieldState.error?.message;
@@ -48,7 +51,7 @@ export function DateField<Form extends FieldValues>(props: DateFieldProps<Form>)
 
   return (
     <Field {...frame} error={error}>
-      <Touchable aria-label={`${frame.label}, ${shown}`} onPress={open} style={box}>
+      <Touchable ref={ref} aria-label={`${frame.label}, ${shown}`} onPress={open} style={box}>
         <Row spread>
           <Text color={date ? 'ink' : 'inkSoft'}>{shown}</Text>
           {!(brief && date) && <Icon glyph={CalendarDays} color="inkSoft" size={20} />}
