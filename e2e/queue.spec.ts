@@ -74,7 +74,8 @@ test('a batch goes on past bad files, is cropped and turned, and survives a relo
   await expectAccessible(page);
   const middle = await pointIn(page.getByRole('group', { name: 'Crop frame' }));
   await finger.swipe(await pointIn(button(page, 'Bottom right corner')), middle);
-  await button(page, 'Skip cropping for all 3').tap();
+  // Chromium can swallow a tap that comes straight after a flick.
+  await button(page, 'Skip cropping for all 3').click();
   await expect(page.getByText('No text was found')).toBeVisible();
   await button(page, 'Save').tap();
   await expect(dateField(page, 'Treatment date')).toBeFocused();

@@ -7,6 +7,7 @@ import { findDuplicate } from '@/domain/review/duplicates';
 import { editsOf } from '@/domain/review/edits';
 import { continuationOf, laterPageFields, paperBefore } from '@/domain/review/later-pages';
 import { propose } from '@/domain/review/proposal';
+import { common } from '@/i18n/common';
 import { useText } from '@/i18n/language';
 import { reviewText } from '@/i18n/review';
 import { Button } from '@/ui/button';
@@ -55,15 +56,15 @@ export const ReviewStep = observer(function ReviewStep({ draft, page, actions }:
   const duplicate = findDuplicate(ledger.current, form.paper);
   const answer = (isLaterPage: boolean) => () => queue.edit(id, { isLaterPage });
 
+  // The last answer opens where Save was, so the second half of a double tap must find Cancel there.
+  const cancel = { label: useText(common).cancel, value: null, kind: 'plain' as const };
+
   const store = async (fields: DocumentFields, continues: string | null = null): Promise<void> => {
     if (duplicate && fields.patientPaid > 0) {
       const { confirm, discard, keepBoth } = text.duplicate;
-      const keeps = await dialog.ask<boolean>({
+      const keeps = await dialog.ask<boolean | null>({
         ...confirm,
-        answers: [
-          { label: discard, value: false },
-          { label: keepBoth, value: true },
-        ],
+        answers: [{ label: discard, value: false }, { label: keepBoth, value: true }, cancel],
       });
       if (keeps === false) await queue.discard([id]);
       if (!keeps) return;
@@ -77,9 +78,11 @@ export const ReviewStep = observer(function ReviewStep({ draft, page, actions }:
     const answers = [
       { label: yes, value: true, kind: 'secondary' as const },
       { label: no, value: false },
+      cancel,
     ];
     const isLaterPage =
-      Boolean(firstPage) || (await dialog.ask({ title: question(nameOf(before)), message, answers }));
+      Boolean(firstPage) ||
+      (await dialog.ask<boolean | null>({ title: question(nameOf(before)), message, answers }));
     if (isLaterPage === null) return;
     queue.edit(id, { isLaterPage });
     return isLaterPage ? store(laterPageFields(before, page.reading), before.id) : form.submit(store);
@@ -94,7 +97,12 @@ export const ReviewStep = observer(function ReviewStep({ draft, page, actions }:
     >
       <PageStatus page={page} paper={firstPage ? laterPageFields(firstPage, page.reading) : form.paper} />
       {duplicate && (
-        <DuplicateNotice paper={form.paper} duplicate={duplicate} onDiscard={() => queue.discard([id])} />
+        <DuplicateNotice
+          paper={form.paper}
+          duplicate={duplicate}
+          canDiscard={isSettled}
+          onDiscard={() => queue.discard([id])}
+        />
       )}
       {!firstPage && <LegibilityNotice page={page} />}
       {before && continuation !== 'ownPaper' && (

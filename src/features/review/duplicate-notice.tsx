@@ -20,6 +20,7 @@ import { useApp } from '../shell/use-app';
 interface DuplicateNoticeProps {
   paper: PaperSoFar;
   duplicate: Duplicate;
+  canDiscard: boolean;
   onDiscard: PressHandler;
 }
 
@@ -27,6 +28,7 @@ interface DuplicateNoticeProps {
 export function DuplicateNotice({
   paper,
   duplicate: { of: earlier, kind },
+  canDiscard,
   onDiscard,
 }: DuplicateNoticeProps): ReactNode {
   const text = useText(reviewText).duplicate;
@@ -46,7 +48,7 @@ export function DuplicateNotice({
           <Side title={`${text.earlier} ›`} paper={earlier} />
         </Touchable>
       </Row>
-      <Button small label={text.discard} onPress={onDiscard} />
+      <Button small label={text.discard} disabled={!canDiscard} onPress={onDiscard} />
     </Notice>
   );
 }
