@@ -4,6 +4,7 @@ import type { MaskStroke, Page } from '@/domain/model/page';
 import { burnStrokes } from '@/jobs/burn-strokes';
 import type { Platform } from '@/platform';
 import { IMAGES_FOLDER } from '@/platform/files/path';
+import { withUri } from '@/platform/files/with-uri';
 
 const THUMBNAIL = { maxPixels: 120_000, quality: 0.7 };
 
@@ -38,13 +39,10 @@ export class PageFiles {
       maskedPath = await this.write(masked, await this.maskSuffix(strokes, masked.length));
     }
 
-    const shown = await files.open(maskedPath ?? originalPath);
-    try {
-      const { bytes } = await images.toJpeg(shown.uri, THUMBNAIL);
-      return { maskedPath, thumbnailPath: await this.write(bytes, '-small') };
-    } finally {
-      shown.release();
-    }
+    const { bytes } = await withUri(files, maskedPath ?? originalPath, (uri) =>
+      images.toJpeg(uri, THUMBNAIL),
+    );
+    return { maskedPath, thumbnailPath: await this.write(bytes, '-small') };
   }
 
   /** Whether the masked copy is there, whole, and made from the page's present strokes. */

@@ -4,6 +4,7 @@ import type { Page } from '@/domain/model/page';
 import type { ReadingOptions } from '@/domain/reading/read-paper';
 import { scanImage, type Scan } from '@/jobs/scan';
 import type { Platform } from '@/platform';
+import { withUri } from '@/platform/files/with-uri';
 
 interface Queue {
   /** The drafts' pages, in the order in which the user will reach them. Observable. */
@@ -66,10 +67,9 @@ export class QueueReader {
 
   private async read(page: Page, signal: AbortSignal): Promise<void> {
     try {
-      const { uri, release } = await this.platform.files.open(page.originalPath);
-      const image = { uri, width: page.width, height: page.height };
-      const scan = await scanImage(this.platform, image, { ...this.queue.options(), signal }).finally(
-        release,
+      const { originalPath, width, height } = page;
+      const scan = await withUri(this.platform.files, originalPath, (uri) =>
+        scanImage(this.platform, { uri, width, height }, { ...this.queue.options(), signal }),
       );
       await this.queue.keep(page, scan);
     } catch {

@@ -5,6 +5,7 @@ import { captureText } from '@/i18n/capture';
 import { common } from '@/i18n/common';
 import { useText } from '@/i18n/language';
 import { prepareImage } from '@/jobs/scan';
+import { withUri } from '@/platform/files/with-uri';
 import { Button } from '@/ui/button';
 
 import { PageViewer } from '../page/page-viewer';
@@ -21,16 +22,16 @@ export function CropStep({ draft, actions, page: { originalPath, width, height }
   const pick = usePick();
 
   const crop = async (): Promise<void> => {
-    const { uri, release } = await platform.files.open(originalPath);
     const texts = { title: text.title, confirm: text.use, cancel };
     const resume = queue.reader.pause();
     try {
-      const cropped = await pick(async () => platform.picker.phone?.crop({ uri, width, height }, texts));
+      const cropped = await withUri(platform.files, originalPath, (uri) =>
+        pick(async () => platform.picker.phone?.crop({ uri, width, height }, texts)),
+      );
       if (!cropped) return;
       const image = await prepareImage(platform, cropped.uri).finally(cropped.release);
       await queue.replaceImage(draft.id, image, { isCropped: true });
     } finally {
-      release();
       resume();
     }
   };

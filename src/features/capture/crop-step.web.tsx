@@ -11,6 +11,7 @@ import { turnSize } from '@/domain/orientation';
 import { captureText } from '@/i18n/capture';
 import { useText } from '@/i18n/language';
 import { prepareImage } from '@/jobs/scan';
+import { withUri } from '@/platform/files/with-uri';
 import type { Jpeg } from '@/platform/images/types';
 import { Button } from '@/ui/button';
 import { onPaper } from '@/ui/theme';
@@ -37,10 +38,10 @@ export function CropStep({ draft, actions, page }: StepProps): ReactNode {
     setTurn(((turn + 90) % 360) as Turn);
     setCrop({ ...crop, ...turnSize(crop, 90), x: 100 - crop.y - crop.height, y: crop.x });
   };
-  const render = async (): Promise<Jpeg> => {
-    const { uri, release } = await platform.files.open(page.originalPath);
-    return prepareImage(platform, uri, { turn, crop: toFractions(crop, WHOLE) }).finally(release);
-  };
+  const render = (): Promise<Jpeg> =>
+    withUri(platform.files, page.originalPath, (uri) =>
+      prepareImage(platform, uri, { turn, crop: toFractions(crop, WHOLE) }),
+    );
 
   return (
     <CropLayout

@@ -11,6 +11,7 @@ import { isSameBytes, newBackupKey } from '@/jobs/backup/header';
 import { writePdf } from '@/jobs/pdf/write-pdf';
 import { prepareImage, scanImage } from '@/jobs/scan';
 import { SEAL_OVERHEAD } from '@/platform/crypto/types';
+import { withUri } from '@/platform/files/with-uri';
 import { loadPdfLib } from '@/platform/printer/pdf-lib';
 
 import checkPage from '../../../assets/check-page.json';
@@ -76,7 +77,7 @@ export class Trial {
     const { pages, platform } = this.app;
     await pages.update(this.id, { strokes: coverRegions([checkPage.idNumber], checkPage) });
     const { path, width, height } = await pages.imageToExport(this.id);
-    const grey = await this.onFile(path, (uri) => platform.images.toGrey(uri, width * height));
+    const grey = await withUri(platform.files, path, (uri) => platform.images.toGrey(uri, width * height));
     const place = toPixels(checkPage.idNumber, grey);
     for (let y = Math.ceil(place.y); y < place.y + place.height; y++) {
       const start = y * grey.width + Math.ceil(place.x);
@@ -146,11 +147,6 @@ export class Trial {
   private onOriginal<Result>(work: (uri: string) => Promise<Result>): Promise<Result> {
     const page = this.app.pages.get(this.id);
     demand(page !== undefined, 'The page was not stored');
-    return this.onFile(page.originalPath, work);
-  }
-
-  private async onFile<Result>(path: string, work: (uri: string) => Promise<Result>): Promise<Result> {
-    const { uri, release } = await this.app.platform.files.open(path);
-    return work(uri).finally(release);
+    return withUri(this.app.platform.files, page.originalPath, work);
   }
 }

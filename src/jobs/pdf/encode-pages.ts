@@ -3,6 +3,7 @@ import { bareJpeg } from '@/domain/report/bare-jpeg';
 import type { ClaimPage } from '@/domain/report/claim';
 import { AS_STORED, ByteBudget, type Grade, type WeighedImage } from '@/domain/report/grades';
 import type { Files } from '@/platform/files/types';
+import { withUri } from '@/platform/files/with-uri';
 import type { Images } from '@/platform/images/types';
 
 /** So many pages are under way at once, and no more are ever in memory. */
@@ -64,10 +65,6 @@ async function encode(
   grade: Grade,
 ): Promise<Uint8Array> {
   if (grade === AS_STORED) return files.read(path);
-  const file = await files.open(path);
-  try {
-    return (await images.toJpeg(file.uri, { maxPixels: grade.maxPixels, quality: grade.quality })).bytes;
-  } finally {
-    file.release();
-  }
+  const { maxPixels, quality } = grade;
+  return (await withUri(files, path, (uri) => images.toJpeg(uri, { maxPixels, quality }))).bytes;
 }
