@@ -62,7 +62,7 @@ async function startStores(platform: Platform, database: Database, stored: Ledge
   const ledger = new LedgerStore(stored, database, pages, cryptography.randomId);
   const claims = new ClaimsStore(ledger, clock);
   const reminders = new RemindersStore(database, notifications, { ledger, claims, clock });
-  const queue = new QueueStore(database, platform, { ledger, pages, claims, clock });
+  const queue = new QueueStore(database, platform, { ledger, pages, clock });
   const lock = new LockStore(platform.lock, ledger);
 
   const running = [

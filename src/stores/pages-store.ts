@@ -3,6 +3,8 @@ import pLimit from 'p-limit';
 
 import type { Alongside, Database } from '@/db/database';
 import { pagesTable, readOrphanPages, readPathsInUse } from '@/db/pages';
+import { exposedRegions } from '@/domain/masking/mask-state';
+import { coverRegions } from '@/domain/masking/strokes';
 import type { ImageToExport, Page } from '@/domain/model/page';
 import { rowOf } from '@/domain/model/rows';
 import type { Platform } from '@/platform';
@@ -69,6 +71,14 @@ export class PagesStore {
       const page = { ...rowOf(this.loaded, id), ...facts };
       return facts.strokes ? { ...page, ...(await files.derive(page.originalPath, page.strokes)) } : page;
     });
+  }
+
+  /** Paints over every outlined region that is still in sight. */
+  async coverAll(id: string): Promise<void> {
+    const [page] = await this.load([id]);
+    if (!page) return;
+    const added = coverRegions(exposedRegions(page), page);
+    if (added.length > 0) await this.update(id, { strokes: [...page.strokes, ...added] });
   }
 
   /** A masked copy that is missing or stale is made again. If that fails, so does this. */

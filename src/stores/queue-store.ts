@@ -4,9 +4,7 @@ import pLimit from 'p-limit';
 import type { Alongside, Database } from '@/db/database';
 import { putDraft, readDrafts, removeDraft } from '@/db/drafts';
 import { addDocument, type NewDocument } from '@/domain/changes/documents';
-import { planYearOf } from '@/domain/claims/plan-year';
 import { sortBy } from '@/domain/collections';
-import { serviceDateOf } from '@/domain/model/document';
 import type { Page } from '@/domain/model/page';
 import { rowOf, withoutRows, withRows, type Rows } from '@/domain/model/rows';
 import { justSaved, type Draft } from '@/domain/review/draft';
@@ -16,7 +14,6 @@ import type { Platform } from '@/platform';
 import type { Jpeg } from '@/platform/images/types';
 import type { PickedFile } from '@/platform/picker/types';
 
-import type { ClaimsStore } from './claims-store';
 import type { ClockStore } from './clock-store';
 import type { LedgerStore } from './ledger-store';
 import type { PagesStore } from './pages-store';
@@ -45,12 +42,7 @@ export class QueueStore {
   constructor(
     private readonly database: Database,
     private readonly platform: Platform,
-    private readonly stores: {
-      ledger: LedgerStore;
-      pages: PagesStore;
-      claims: ClaimsStore;
-      clock: ClockStore;
-    },
+    private readonly stores: { ledger: LedgerStore; pages: PagesStore; clock: ClockStore },
   ) {
     makeObservable<this, 'rows' | 'from' | 'show'>(this, {
       importing: observableRef,
@@ -146,14 +138,10 @@ export class QueueStore {
 
   /** One transaction turns the draft into a document, so it is never both or neither. */
   save(document: NewDocument): Promise<void> {
-    const { ledger, claims } = this.stores;
     return this.inTurn(async () => {
       const draft = rowOf(this.rows, document.id);
-      await ledger.apply(addDocument(document), { alongside: storing([], [draft]) });
-      runInAction(() => {
-        this.show([], [draft]);
-        claims.showYear(planYearOf(ledger.current, serviceDateOf(document)));
-      });
+      await this.stores.ledger.apply(addDocument(document), { alongside: storing([], [draft]) });
+      this.show([], [draft]);
     });
   }
 

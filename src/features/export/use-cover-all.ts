@@ -2,7 +2,6 @@ import { exportWarningText } from '@/i18n/export-warning';
 import { useText } from '@/i18n/language';
 import type { ExportStore } from '@/stores/export-store';
 
-import { coverAll } from '../mask/cover-all';
 import { useApp } from '../shell/use-app';
 import type { Progress } from './use-progress';
 
@@ -13,7 +12,7 @@ export function useCoverAll(store: ExportStore, progress: Progress): () => Promi
   return () =>
     progress.during(text.covering, store.exposed.length, async (signal, onProgress) => {
       for (const [index, { document }] of store.exposed.entries()) {
-        await coverAll(pages, [document.id]);
+        await pages.coverAll(document.id);
         if (signal.aborted) return false;
         onProgress(index + 1);
       }

@@ -10,7 +10,6 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 
-import { coverAll } from '../mask/cover-all';
 import { MaskStateBadge } from '../page/mask-badge';
 import { useApp } from '../shell/use-app';
 
@@ -34,7 +33,7 @@ export function PageStatus({ page, paper: { type, personId } }: PageStatusProps)
         <MaskStateBadge state={state} />
       </Row>
       {state === 'exposed' && (
-        <Button small kind="tinted" label={text.coverAll} onPress={() => coverAll(pages, [page.id])} />
+        <Button small kind="tinted" label={text.coverAll} onPress={() => pages.coverAll(page.id)} />
       )}
     </Row>
   );
