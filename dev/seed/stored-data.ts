@@ -8,7 +8,7 @@ import { pagesTable } from '@/db/pages';
 import type { Size } from '@/domain/geometry';
 import type { Document } from '@/domain/model/document';
 import { EMPTY_LEDGER, type Ledger } from '@/domain/model/ledger';
-import type { Page } from '@/domain/model/page';
+import { UNREAD, type Page } from '@/domain/model/page';
 import type { Draft } from '@/domain/review/draft';
 
 /** A document's image, and whatever else its page should hold. */
@@ -44,16 +44,7 @@ export async function storedData(
       thumbnailPath: `images/${id}-small.jpg`,
     };
     files.set(paths.originalPath, jpeg).set(paths.thumbnailPath, thumbnail);
-    await pagesTable.put(sql, {
-      id,
-      imageHash: null,
-      ...paths,
-      strokes: [],
-      idRegions: [],
-      checkedByEye: false,
-      reading: null,
-      ...facts,
-    });
+    await pagesTable.put(sql, { id, ...paths, ...UNREAD, ...facts });
   };
   for (const document of ledger.documents.values()) {
     await putPage(document.id, { imageHash: document.imageHash, ...pageFor(document) });

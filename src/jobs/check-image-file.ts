@@ -2,8 +2,6 @@ import { Failure } from '@/domain/failure';
 import { faultOfImage, type ImageFault } from '@/domain/image-file';
 import type { PickedFile } from '@/platform/picker/types';
 
-export { MAX_PIXELS } from '@/domain/image-file';
-
 export const MAX_FILE_BYTES = 60 * 2 ** 20;
 
 export type ImageFileFailure = 'fileEmpty' | 'fileTooLarge' | ImageFault;

@@ -6,7 +6,7 @@ import type { Jpeg } from '@/platform/images/types';
 import type { PickedFile } from '@/platform/picker/types';
 
 import { checkImageFile } from './check-image-file';
-import { forEachPdfPage, isPdf } from './pdf-pages';
+import { forEachPdfPage, isPdf } from './import-pdf';
 import { prepareImage } from './scan';
 
 export const MAX_FILES = 200;

@@ -5,23 +5,12 @@ import type { Alongside, Database } from '@/db/database';
 import { pagesTable, readOrphanPages, readPathsInUse } from '@/db/pages';
 import { exposedRegions } from '@/domain/masking/mask-state';
 import { coverRegions } from '@/domain/masking/strokes';
-import type { ImageToExport, Page } from '@/domain/model/page';
+import { UNREAD, type ImageToExport, type Page, type PageFacts } from '@/domain/model/page';
 import { rowOf } from '@/domain/model/rows';
+import { PageFiles, pathsOf } from '@/jobs/page-files';
 import type { Platform } from '@/platform';
 import { IMAGES_FOLDER } from '@/platform/files/path';
 import type { Jpeg } from '@/platform/images/types';
-
-import { PageFiles, pathsOf } from './page-files';
-
-type PageFacts = Partial<Pick<Page, 'reading' | 'idRegions' | 'imageHash' | 'strokes' | 'checkedByEye'>>;
-
-export const UNREAD: Required<PageFacts> = {
-  reading: null,
-  idRegions: [],
-  imageHash: null,
-  strokes: [],
-  checkedByEye: false,
-};
 
 /**
  * The one owner of receipt images. New files are written first, then their row is committed, and only then

@@ -1,7 +1,7 @@
 import { setNote } from '@/domain/changes/cases';
 import { restoreBackup } from '@/jobs/backup/restore-backup';
+import { rescuePhotos, startOverWithPhotos } from '@/jobs/rescue-photos';
 import { platform } from '@/platform';
-import { rescuePhotos, startOverWithPhotos } from '@/stores/rescue-photos';
 
 import { disk } from '../native/disk.fake';
 import { faults } from '../native/faults.fake';

@@ -35,6 +35,19 @@ export interface Page extends Size {
   imageHash: string | null;
 }
 
+/** What was read on a page and painted over it. */
+export type PageFacts = Partial<
+  Pick<Page, 'reading' | 'idRegions' | 'imageHash' | 'strokes' | 'checkedByEye'>
+>;
+
+export const UNREAD: Required<PageFacts> = {
+  reading: null,
+  idRegions: [],
+  imageHash: null,
+  strokes: [],
+  checkedByEye: false,
+};
+
 declare const isSafeToExport: unique symbol;
 
 /** A page's image with all its paint on. Only the pages store makes one, so an original cannot pass for it. */

@@ -8,7 +8,7 @@ import { restoreText } from '@/i18n/restore';
 import type { CheckedBackup } from '@/jobs/backup/check-backup';
 import { stretch, type Progress } from '@/jobs/backup/progress';
 import { restoreBackup } from '@/jobs/backup/restore-backup';
-import { rescuePhotos } from '@/stores/rescue-photos';
+import { rescuePhotos } from '@/jobs/rescue-photos';
 import { Button } from '@/ui/button';
 import { Card, Row, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';

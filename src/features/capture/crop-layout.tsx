@@ -7,10 +7,10 @@ import type { Jpeg } from '@/platform/images/types';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { useIsSettled } from '@/ui/use-is-settled';
 
 import { useApp } from '../shell/use-app';
 import type { StepProps } from './step-props';
-import { useIsSettled } from './use-is-settled';
 
 interface CropLayoutProps extends Omit<StepProps, 'page'> {
   /** The button beside the main one. */

@@ -13,6 +13,7 @@ import { reviewText } from '@/i18n/review';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { useDialog } from '@/ui/use-dialog';
+import { useIsSettled } from '@/ui/use-is-settled';
 
 import { DocumentFieldset } from '../review/document-fieldset';
 import { DuplicateNotice } from '../review/duplicate-notice';
@@ -26,7 +27,6 @@ import { useApp } from '../shell/use-app';
 import { LegibilityNotice } from './legibility-notice';
 import type { StepProps } from './step-props';
 import { useDraftGuard } from './use-draft-guard';
-import { useIsSettled } from './use-is-settled';
 
 export const ReviewStep = observer(function ReviewStep({ draft, page, actions }: StepProps): ReactNode {
   const { queue, ledger, clock } = useApp();

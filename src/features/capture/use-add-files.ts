@@ -1,12 +1,13 @@
 import { router, usePathname } from 'expo-router';
 
+import { MAX_PIXELS } from '@/domain/image-file';
 import { common } from '@/i18n/common';
 import { failures } from '@/i18n/failures';
 import { importFailures } from '@/i18n/import-failures';
 import { useText } from '@/i18n/language';
-import { MAX_FILE_BYTES, MAX_PIXELS } from '@/jobs/check-image-file';
+import { MAX_FILE_BYTES } from '@/jobs/check-image-file';
 import { MAX_FILES, type Refusal } from '@/jobs/import-files';
-import { MAX_PDF_PAGES } from '@/jobs/pdf-pages';
+import { MAX_PDF_PAGES } from '@/jobs/import-pdf';
 import type { PickedFile } from '@/platform/picker/types';
 import { useDialog } from '@/ui/use-dialog';
 

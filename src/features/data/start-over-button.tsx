@@ -4,7 +4,7 @@ import { dataText } from '@/i18n/data';
 import { failures } from '@/i18n/failures';
 import { useText } from '@/i18n/language';
 import { shellText } from '@/i18n/shell';
-import { startOverWithPhotos } from '@/stores/rescue-photos';
+import { startOverWithPhotos } from '@/jobs/rescue-photos';
 import { Button } from '@/ui/button';
 import { useDialog } from '@/ui/use-dialog';
 

@@ -9,8 +9,8 @@ import { Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import type { PressHandler } from '@/ui/touchable';
+import { useIsSettled } from '@/ui/use-is-settled';
 
-import { useIsSettled } from '../capture/use-is-settled';
 import { useNames } from '../cases/use-names';
 import { PageViewer } from '../page/page-viewer';
 import { useApp } from '../shell/use-app';

@@ -1,10 +1,11 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import type { MaskStroke, Page } from '@/domain/model/page';
-import { burnStrokes } from '@/jobs/burn-strokes';
 import type { Platform } from '@/platform';
 import { IMAGES_FOLDER } from '@/platform/files/path';
 import { withUri } from '@/platform/files/with-uri';
+
+import { burnStrokes } from './burn-strokes';
 
 const THUMBNAIL = { maxPixels: 120_000, quality: 0.7 };
 

@@ -10,14 +10,13 @@ import { replaceDatabase } from '@/db/open';
 import { pagesTable } from '@/db/pages';
 import { isFailure } from '@/domain/failure';
 import { EMPTY_LEDGER } from '@/domain/model/ledger';
-import type { Page } from '@/domain/model/page';
-import type { Progress } from '@/jobs/backup/progress';
+import { UNREAD, type Page } from '@/domain/model/page';
 import type { Platform } from '@/platform';
 import { IMAGES_FOLDER } from '@/platform/files/path';
 
+import type { Progress } from './backup/progress';
 import { firstLedger } from './first-ledger';
 import { isOriginal, PageFiles } from './page-files';
-import { UNREAD } from './pages-store';
 
 /** Replaces a database that cannot be opened by one in which every stored photo waits for review. */
 export async function startOverWithPhotos(platform: Platform, progress: Progress): Promise<void> {
