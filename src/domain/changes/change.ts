@@ -9,6 +9,9 @@ export interface ChangeContext {
   newId(): string;
 }
 
+/** For trying a change out. Nothing made under it is stored. */
+export const REHEARSAL: ChangeContext = { now: 0, newId: () => 'rehearsal' };
+
 /** One thing that the user does to the ledger. It throws a `Failure` where it is not allowed. */
 export type Change = (ledger: Ledger, context: ChangeContext) => Ledger;
 

@@ -14,6 +14,9 @@ const isRepeat = (part: Part): boolean => part.category === 'uncovered' && part.
 const ownParts = (document: Document): Part[] => document.parts.filter((part) => !isRepeat(part));
 const amountOf = (parts: readonly Part[]): number => sumBy(parts, (part) => part.amount);
 
+/** How much has been taken off a bill because another bill holds it too. */
+export const repeatedOf = (document: Document): number => amountOf(document.parts.filter(isRepeat));
+
 /**
  * A stay's final bill includes its interim bills. After `changed` was added, edited or deleted, this takes
  * the repeated money off the final bill, or off the interim ones where the final bill is already submitted.
@@ -29,7 +32,7 @@ export function settleStay(ledger: Ledger, changed: Document): Ledger {
     (document) => document.patientPaid,
   ).map((document): Bill => {
     const isFrozen = Boolean(ledger.cases.get(document.caseId)?.submitted);
-    return { document, isFrozen, repeated: isFrozen ? amountOf(document.parts.filter(isRepeat)) : 0 };
+    return { document, isFrozen, repeated: isFrozen ? repeatedOf(document) : 0 };
   });
   bills.forEach((bill, index) => takeOffRepeats(bill, bills.slice(0, index)));
 

@@ -1,5 +1,6 @@
 import { planYearOf } from '../claims/plan-year';
 import { workOut, type WorkedCase } from '../claims/work-out';
+import { unique } from '../collections';
 import { localDay, type IsoDate } from '../dates';
 import { redactIdNumbers } from '../masking/id-number-text';
 import type { Case } from '../model/case';
@@ -65,7 +66,7 @@ export function pagesOf({ cases }: Pick<Claim, 'cases'>): ClaimPage[] {
 
 /** The first and the last day of care, or the one day where they are the same. */
 export function periodOf({ cases }: Claim): IsoDate[] {
-  const days = [...new Set(cases.map((each) => each.serviceDate))];
+  const days = unique(cases.map((each) => each.serviceDate));
   return days.filter((_, index) => index === 0 || index === days.length - 1);
 }
 

@@ -1,5 +1,6 @@
+import { REHEARSAL } from '../changes/change';
 import { caseFor, casesOfSameDay } from '../changes/grouping';
-import { isStayBill, settleStay } from '../changes/interim-bills';
+import { isStayBill, repeatedOf, settleStay } from '../changes/interim-bills';
 import { sumBy } from '../collections';
 import { visitOf } from '../model/case';
 import type { Document } from '../model/document';
@@ -18,9 +19,6 @@ export interface Consequences {
 }
 
 const NO_CONSEQUENCES: Consequences = { repeats: null, startsSupplement: false, onEarlierReceipt: 0 };
-
-/** Nothing made under it is stored. */
-const REHEARSAL = { now: 0, newId: () => '' };
 
 /** For a new document, or for new fields of a saved one. */
 export function consequencesOf(ledger: Ledger, paper: PaperSoFar): Consequences {
@@ -43,10 +41,7 @@ export function consequencesOf(ledger: Ledger, paper: PaperSoFar): Consequences 
 
 function newlyRepeated(ledger: Ledger, document: Document): number {
   if (!isStayBill(document)) return 0;
-  const repeatedIn = ({ documents }: Ledger): number =>
-    sumBy(documents.values(), ({ parts }) =>
-      sumBy(parts, (part) => ('reason' in part && part.reason === 'earlierReceipt' ? part.amount : 0)),
-    );
+  const repeatedIn = ({ documents }: Ledger): number => sumBy(documents.values(), repeatedOf);
   const added = { ...ledger, documents: withRows(ledger.documents, [document]) };
   return Math.max(0, repeatedIn(settleStay(added, document)) - repeatedIn(added));
 }

@@ -11,14 +11,14 @@ import {
   type Part,
 } from '../model/document';
 import {
-  countField,
   pastDateField,
+  roomDaysField,
   textField,
   type,
   wonField,
   type FieldProblems,
 } from '../typing/field-rules';
-import { groupDigits, parseWon } from '../typing/won';
+import { amountText, parseWon } from '../typing/won';
 
 /** A document's fields as Review's form holds them. */
 export interface TypedFields extends Omit<DocumentFields, 'personId' | 'patientPaid' | 'roomDays'> {
@@ -33,8 +33,6 @@ export interface DocumentProblems extends FieldProblems {
   partsExceedAmount: string;
 }
 
-export const MAX_ROOM_DAYS = 366;
-
 export function asTyped(fields: DocumentFields): TypedFields {
   const { personId, type, institutionKind, institutionName, treatmentDate, paymentDate, category, parts } =
     fields;
@@ -47,7 +45,7 @@ export function asTyped(fields: DocumentFields): TypedFields {
     paymentDate,
     category,
     parts,
-    patientPaid: fields.patientPaid > 0 ? groupDigits(fields.patientPaid) : '',
+    patientPaid: amountText(fields.patientPaid),
     roomDays: String(fields.roomDays ?? 1),
   };
 }
@@ -68,7 +66,7 @@ export function documentRules(
   problems: DocumentProblems,
   today: IsoDate,
 ): Type<(typed: TypedFields) => Out<DocumentFields>> {
-  const days = countField(problems, { unit: 'days', min: 1, max: MAX_ROOM_DAYS, whenEmpty: 1 });
+  const days = roomDaysField(problems);
   return type({
     personId: type('string | null').pipe(
       (id, context) => id ?? context.error({ message: problems.personRequired }),

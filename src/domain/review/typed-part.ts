@@ -1,9 +1,8 @@
 import type { Out, Type } from 'arktype';
 
 import type { Part, UncoveredReason } from '../model/document';
-import { countField, textField, type, wonField, type FieldProblems } from '../typing/field-rules';
+import { roomDaysField, textField, type, wonField, type FieldProblems } from '../typing/field-rules';
 import { groupDigits } from '../typing/won';
-import { MAX_ROOM_DAYS } from './typed-fields';
 
 export const PART_CATEGORIES = ['uncovered', 'upgradedRoom', 'herbal'] as const satisfies Part['category'][];
 export const UNCOVERED_REASONS = [
@@ -37,7 +36,7 @@ export function partRules(
   problems: FieldProblems & { moreThanLeft: string },
   left: number,
 ): Type<(typed: TypedPart) => Out<Part>> {
-  const days = countField(problems, { unit: 'days', min: 1, max: MAX_ROOM_DAYS, whenEmpty: 1 });
+  const days = roomDaysField(problems);
   const name = textField(problems);
   return type({
     category: type.enumerated(...PART_CATEGORIES),

@@ -28,7 +28,8 @@ export interface FieldProblems {
 /** A rule that turns typed text into its value. */
 type Typed<Value> = Type<(text: string) => Out<Value>>;
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
+const MAX_ROOM_DAYS = 366;
 
 /** An amount in won. Left empty, it is 0. */
 export function wonField(problems: FieldProblems): Typed<number> {
@@ -52,6 +53,10 @@ export function countField(
       ? count
       : context.error({ message: problems.outOfRange(min, max, unit) });
   });
+}
+
+export function roomDaysField(problems: FieldProblems): Typed<number> {
+  return countField(problems, { unit: 'days', min: 1, max: MAX_ROOM_DAYS, whenEmpty: 1 });
 }
 
 /** Free text, trimmed, with Hangul composed as keyboards type it. */

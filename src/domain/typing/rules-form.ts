@@ -4,6 +4,7 @@ import { unique } from '../collections';
 import type { Rules } from '../model/plan';
 import type { Settings } from '../model/settings';
 import { countField, textField, type, wonField, type FieldProblems } from './field-rules';
+import { amountText } from './won';
 
 const MAX_WINDOW_MONTHS = 120;
 const MAX_LEAD_DAYS = 365;
@@ -26,6 +27,22 @@ export interface TypedRules {
 export interface CheckedRules {
   rules: Rules;
   settings: Pick<Settings, 'planYearStartMonth' | 'reminderLeadDays' | 'excludedWords'>;
+}
+
+export function asTypedRules(rules: Rules, settings: Settings): TypedRules {
+  return {
+    deductiblePerCase: amountText(rules.deductiblePerCase),
+    annualLimit: amountText(rules.annualLimit),
+    claimWindowMonths: String(rules.claimWindowMonths || ''),
+    upgradedRoomDailyLimit: amountText(rules.upgradedRoomDailyLimit),
+    herbalAnnualLimit: amountText(rules.herbalAnnualLimit),
+    requirePrescription: rules.requirePrescription,
+    requireItemized: rules.requireItemizedAbove !== null,
+    itemizedAbove: amountText(rules.requireItemizedAbove),
+    planYearStartMonth: settings.planYearStartMonth,
+    reminderLeadDays: String(settings.reminderLeadDays),
+    excludedWords: settings.excludedWords.join(', '),
+  };
 }
 
 export function rulesForm(

@@ -5,6 +5,11 @@ export function groupDigits(amount: number): string {
   return String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+/** An amount as a field holds it: empty for none. */
+export function amountText(won: number | null): string {
+  return won ? groupDigits(won) : '';
+}
+
 const DIGITS = /^(\d+|\d{1,3}(,\d{3})+)$/;
 /** Before a unit, a decimal is clear (1.5만). Alone it is not: 12.300 could be a comma or a point. */
 const DECIMAL = /^\d+\.\d{1,2}$/;

@@ -5,6 +5,7 @@ import type { CaseSummary } from '@/domain/cases/summary';
 import { totalsOf, type Exclusion } from '@/domain/claims/figures';
 import { unique } from '@/domain/collections';
 import type { Rules } from '@/domain/model/plan';
+import { reasonOf } from '@/domain/report/reasons';
 import { estimateText } from '@/i18n/estimate';
 import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
@@ -63,12 +64,12 @@ export function Working({ cases, rules }: WorkingProps): ReactNode {
 }
 
 function ExcludedAmount({ summary, exclusion }: { summary: CaseSummary; exclusion: Exclusion }): ReactNode {
-  const { reason, item, amount, documentId } = exclusion;
-  const why = useText(terms).exclusion[reason];
+  const { amount, documentId } = exclusion;
+  const why = reasonOf(exclusion, useText(terms).exclusion);
   const document = summary.documents.find(({ id }) => id === documentId);
   return (
     <Stack style={[styles.excluded, { borderColor: useColors().line }]}>
-      <AmountLine variant="caption" color="ink" label={item ? `${why} (${item})` : why} won={-amount} />
+      <AmountLine variant="caption" color="ink" label={why} won={-amount} />
       <Text variant="caption" color="inkSoft" numberOfLines={2}>
         {[useNames().visit(summary), document?.institutionName].filter(Boolean).join(' · ')}
       </Text>

@@ -9,13 +9,11 @@ import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
 import { reviewText } from '@/i18n/review';
 import { terms } from '@/i18n/terms';
-import { Button } from '@/ui/button';
 import { choicesOf } from '@/ui/choices';
 import { ChoiceField } from '@/ui/form/choice-field';
+import { FormSheet } from '@/ui/form/form-sheet';
 import { AmountField, TextField } from '@/ui/form/text-field';
 import { useCheckedForm } from '@/ui/form/use-checked-form';
-import { useConfirmDiscard } from '@/ui/form/use-leave-guard';
-import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
 interface PartSheetProps {
@@ -37,42 +35,37 @@ export function PartSheet({ part, left, onDone, onClose }: PartSheetProps): Reac
     () => partRules({ ...problems, moreThanLeft: text.moreThanLeft(won(Math.max(0, left))) }, left),
     [problems, text, won, left],
   );
-  const { control, handleSubmit, formState } = useCheckedForm(rules, asTypedPart(part));
-  const category = useWatch({ control, name: 'category' });
-  const confirmDiscard = useConfirmDiscard(formState.isDirty);
+  const form = useCheckedForm(rules, asTypedPart(part));
+  const category = useWatch({ control: form.control, name: 'category' });
 
-  const finish = handleSubmit((checked) => {
-    onDone(checked);
-    onClose();
-  });
   return (
-    <Sheet
-      title={text.edit}
-      onClose={() => void confirmDiscard(onClose)}
-      footer={<Button label={text.done} onPress={finish} />}
-    >
-      <Text color="inkSoft">{text.explanation}</Text>
-      <ChoiceField
-        control={control}
-        name="category"
-        label={text.category}
-        choices={choicesOf(PART_CATEGORIES, words.category)}
-      />
-      <AmountField control={control} name="amount" label={text.amount} />
-      {category === 'upgradedRoom' && (
-        <TextField control={control} name="roomDays" label={label.roomDays} inputMode="numeric" />
-      )}
-      {category === 'uncovered' && (
+    <FormSheet title={text.edit} form={form} saveLabel={text.done} onSave={onDone} onClose={onClose}>
+      {({ control }) => (
         <>
+          <Text color="inkSoft">{text.explanation}</Text>
           <ChoiceField
             control={control}
-            name="reason"
-            label={text.reason}
-            choices={choicesOf(UNCOVERED_REASONS, words.exclusion)}
+            name="category"
+            label={text.category}
+            choices={choicesOf(PART_CATEGORIES, words.category)}
           />
-          <TextField control={control} name="item" label={text.item} />
+          <AmountField control={control} name="amount" label={text.amount} />
+          {category === 'upgradedRoom' && (
+            <TextField control={control} name="roomDays" label={label.roomDays} inputMode="numeric" />
+          )}
+          {category === 'uncovered' && (
+            <>
+              <ChoiceField
+                control={control}
+                name="reason"
+                label={text.reason}
+                choices={choicesOf(UNCOVERED_REASONS, words.exclusion)}
+              />
+              <TextField control={control} name="item" label={text.item} />
+            </>
+          )}
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

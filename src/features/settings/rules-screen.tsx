@@ -6,16 +6,13 @@ import { inSequence } from '@/domain/changes/change';
 import { changeSettings, removeRules, setRules } from '@/domain/changes/settings';
 import { planFor, rulesFor } from '@/domain/claims/plan-year';
 import { sortBy, unique } from '@/domain/collections';
-import type { Rules } from '@/domain/model/plan';
-import type { Settings } from '@/domain/model/settings';
-import { rulesForm, type TypedRules } from '@/domain/typing/rules-form';
+import { asTypedRules, rulesForm } from '@/domain/typing/rules-form';
 import { common } from '@/i18n/common';
 import { fieldProblems } from '@/i18n/field-problems';
 import { useText } from '@/i18n/language';
 import { rulesText } from '@/i18n/rules';
 import { Button } from '@/ui/button';
 import { Choices } from '@/ui/choices';
-import { amountText } from '@/ui/form/text-field';
 import { useCheckedForm } from '@/ui/form/use-checked-form';
 import { useConfirmDiscard, useLeaveGuard } from '@/ui/form/use-leave-guard';
 import { Notice } from '@/ui/notice';
@@ -47,7 +44,7 @@ const YearRules = observer(function YearRules({ year, years, onYear }: YearRules
   const sourceYear = Number(planFor(ledger.current, year)?.id ?? year);
   const { control, handleSubmit, formState } = useCheckedForm(
     rulesForm({ ...useText(fieldProblems), ...text }),
-    asTyped(rulesFor(ledger.current, year), settings),
+    asTypedRules(rulesFor(ledger.current, year), settings),
   );
   const leave = useLeaveGuard(formState.isDirty);
   const confirmDiscard = useConfirmDiscard(formState.isDirty);
@@ -82,19 +79,3 @@ const YearRules = observer(function YearRules({ year, years, onYear }: YearRules
     </Screen>
   );
 });
-
-function asTyped(rules: Rules, settings: Settings): TypedRules {
-  return {
-    deductiblePerCase: amountText(rules.deductiblePerCase),
-    annualLimit: amountText(rules.annualLimit),
-    claimWindowMonths: String(rules.claimWindowMonths || ''),
-    upgradedRoomDailyLimit: amountText(rules.upgradedRoomDailyLimit),
-    herbalAnnualLimit: amountText(rules.herbalAnnualLimit),
-    requirePrescription: rules.requirePrescription,
-    requireItemized: rules.requireItemizedAbove !== null,
-    itemizedAbove: amountText(rules.requireItemizedAbove),
-    planYearStartMonth: settings.planYearStartMonth,
-    reminderLeadDays: String(settings.reminderLeadDays),
-    excludedWords: settings.excludedWords.join(', '),
-  };
-}

@@ -12,7 +12,9 @@ import { useConfirmDiscard } from './use-leave-guard';
 interface FormSheetProps<Typed extends FieldValues, Checked> {
   title: string;
   form: UseFormReturn<Typed, unknown, Checked>;
-  onSave(values: Checked): Promise<void>;
+  /** "Save" unless given. */
+  saveLabel?: string;
+  onSave(values: Checked): Promise<void> | void;
   onClose(): void;
   /** Gets the props that tie a text field to the form and make Enter save it. */
   children(field: { control: Control<Typed, unknown, Checked>; onSubmitEditing(): void }): ReactNode;
@@ -22,6 +24,7 @@ interface FormSheetProps<Typed extends FieldValues, Checked> {
 export function FormSheet<Typed extends FieldValues, Checked>({
   title,
   form: { control, handleSubmit },
+  saveLabel,
   onSave,
   onClose,
   children,
@@ -39,7 +42,7 @@ export function FormSheet<Typed extends FieldValues, Checked>({
     <Sheet
       title={title}
       onClose={() => void confirmDiscard(onClose)}
-      footer={<Button label={text.save} onPress={save} />}
+      footer={<Button label={saveLabel ?? text.save} onPress={save} />}
     >
       {children({ control, onSubmitEditing: () => isSubmitting || attempt(save) })}
     </Sheet>

@@ -97,11 +97,6 @@ export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> 
   );
 }
 
-/** An amount as a field holds it: empty for none. */
-export function amountText(won: number | null): string {
-  return won ? groupDigits(won) : '';
-}
-
 function tidyAmount(typed: string): string {
   const won = parseWon(typed);
   return won === null || !Number.isSafeInteger(won) ? typed : groupDigits(won);
