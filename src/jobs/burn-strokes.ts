@@ -1,9 +1,9 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import { Failure, type StorageFailure } from '@/domain/failure';
 import type { Size } from '@/domain/geometry';
 import { strokePath } from '@/domain/masking/strokes';
 import type { MaskStroke } from '@/domain/model/page';
+import { redraw, required } from '@/platform/skia/redraw';
 import type { SkiaModule } from '@/platform/skia/types';
 
 const JPEG_QUALITY = 90;
@@ -17,27 +17,13 @@ export function burnStrokes(
   jpeg: Uint8Array,
   strokes: readonly MaskStroke[],
 ): Uint8Array<ArrayBuffer> {
-  const { Skia, ImageFormat } = skia;
-  const owned: { dispose(): void }[] = [];
-  const own = <Resource extends { dispose(): void }>(resource: Resource | null): Resource => {
-    owned.unshift(required(resource));
-    return required(resource);
-  };
-
-  try {
-    const image = own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(jpeg))));
-    const size = { width: image.width(), height: image.height() };
-    // A CPU surface: a GPU one can be smaller than a photo.
-    const surface = own(Skia.Surface.Make(size.width, size.height));
-    const canvas = surface.getCanvas();
+  const draw = (canvas: SkCanvas, image: SkImage): void => {
     canvas.drawImage(image, 0, 0);
-    drawStrokes(skia, canvas, strokes, size);
-
-    const snapshot = own(surface.makeImageSnapshot());
-    return new Uint8Array(required(snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY)));
-  } finally {
-    for (const resource of owned) resource.dispose();
-  }
+    drawStrokes(skia, canvas, strokes, { width: image.width(), height: image.height() });
+  };
+  const encode = (drawn: SkImage) =>
+    new Uint8Array(required(drawn.encodeToBytes(skia.ImageFormat.JPEG, JPEG_QUALITY)));
+  return redraw(skia, jpeg, draw, encode);
 }
 
 /** Draws in an image's pixels, for the preview as for the masked copy. */
@@ -62,9 +48,4 @@ export function drawStrokes(
     path.dispose();
   }
   paint.dispose();
-}
-
-function required<Value>(value: Value | null): Value {
-  if (!value) throw new Failure<StorageFailure>('imageUnreadable');
-  return value;
 }
