@@ -11,10 +11,10 @@ import { pagesTable } from '@/db/pages';
 import { isFailure } from '@/domain/failure';
 import { EMPTY_LEDGER } from '@/domain/model/ledger';
 import { UNREAD, type Page } from '@/domain/model/page';
+import type { Progress } from '@/domain/progress';
 import type { Platform } from '@/platform';
 import { IMAGES_FOLDER } from '@/platform/files/path';
 
-import type { Progress } from './backup/progress';
 import { firstLedger } from './first-ledger';
 import { isOriginal, PageFiles } from './page-files';
 

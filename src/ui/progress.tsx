@@ -31,23 +31,21 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
 
 interface ProgressSheetProps {
   title: string;
-  done: number;
-  total: number;
+  percent: number;
   onCancel(): void;
 }
 
 /** Long work that the user waits for, and can cancel. */
-export function ProgressSheet({ title, done, total, onCancel }: ProgressSheetProps): ReactNode {
+export function ProgressSheet({ title, percent, onCancel }: ProgressSheetProps): ReactNode {
   const text = useText(common);
-  const fraction = total > 0 ? done / total : 0;
   return (
     <Sheet
       title={title}
       onClose={onCancel}
       footer={<Button kind="secondary" label={text.cancel} onPress={onCancel} />}
     >
-      <ProgressBar label={title} fraction={fraction} />
-      <Text color="inkSoft">{Math.round(fraction * 100)}%</Text>
+      <ProgressBar label={title} fraction={percent / 100} />
+      <Text color="inkSoft">{percent}%</Text>
     </Sheet>
   );
 }

@@ -1,12 +1,12 @@
 import { use, type ReactNode } from 'react';
 
 import { localDay } from '@/domain/dates';
+import { stretch, type Progress } from '@/domain/progress';
 import { groupDigits } from '@/domain/typing/won';
 import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
 import { restoreText } from '@/i18n/restore';
 import type { CheckedBackup } from '@/jobs/backup/check-backup';
-import { stretch, type Progress } from '@/jobs/backup/progress';
 import { restoreBackup } from '@/jobs/backup/restore-backup';
 import { rescuePhotos } from '@/jobs/rescue-photos';
 import { Button } from '@/ui/button';
@@ -15,8 +15,8 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
 import { useDialog } from '@/ui/use-dialog';
+import { useLongWork } from '@/ui/use-long-work';
 
-import { useLongWork } from '../data/use-long-work';
 import { AppContext } from '../shell/use-app';
 import { useLauncher } from '../shell/use-launcher';
 

@@ -15,8 +15,8 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
 import { useAttempt } from '@/ui/use-attempt';
+import { useLongWork } from '@/ui/use-long-work';
 
-import { useLongWork } from '../data/use-long-work';
 import { useApp } from '../shell/use-app';
 import { BackupMade } from './backup-made';
 import { ShowPassphraseRow } from './show-passphrase-row';

@@ -16,8 +16,8 @@ import { Card } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { useAttempt } from '@/ui/use-attempt';
+import { useLongWork } from '@/ui/use-long-work';
 
-import { useLongWork } from '../data/use-long-work';
 import { useLauncher } from '../shell/use-launcher';
 import { ShowPassphraseRow } from './show-passphrase-row';
 

@@ -7,9 +7,9 @@ import { shellText } from '@/i18n/shell';
 import { startOverWithPhotos } from '@/jobs/rescue-photos';
 import { Button } from '@/ui/button';
 import { useDialog } from '@/ui/use-dialog';
+import { useLongWork } from '@/ui/use-long-work';
 
 import { useLauncher } from '../shell/use-launcher';
-import { useLongWork } from './use-long-work';
 
 /** The way out for a user whose database is lost and who has no backup. */
 export function StartOverButton(): ReactNode {

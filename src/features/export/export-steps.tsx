@@ -10,12 +10,12 @@ import type { ExportStore } from '@/stores/export-store';
 import { Button } from '@/ui/button';
 import { useAttempt } from '@/ui/use-attempt';
 import { useDialog } from '@/ui/use-dialog';
+import { useLongWork } from '@/ui/use-long-work';
 
 import { ExposedSheet } from './exposed-sheet';
 import { LookSheet } from './look-sheet';
 import { ReadySheet } from './ready-sheet';
 import { useCoverAll } from './use-cover-all';
-import { useProgress } from './use-progress';
 import { useSetbacks } from './use-setbacks';
 
 /** The open sheet: a warning on the way to a PDF, a look at doubtful pages by itself, or the finished files. */
@@ -36,8 +36,8 @@ export const ExportSteps = observer(function ExportSteps({
   const text = useText(exportText);
   const dialog = useDialog();
   const attempt = useAttempt(text.failures);
-  const progress = useProgress();
-  const coverAll = useCoverAll(store, progress);
+  const generating = useLongWork(text.generating, { closesOnCancel: true });
+  const coverAll = useCoverAll(store);
   const setbacks = useSetbacks(store);
   const close = (): void => onStep(null);
 
@@ -45,15 +45,15 @@ export const ExportSteps = observer(function ExportSteps({
     close();
     // The cover is the last step.
     const steps = pagesOf(store.claim).length + 1;
-    const written = await progress.during(text.generating, steps, (signal, onProgress) =>
-      store.write({ signal, onProgress }),
+    const written = await generating.run((progress, signal) =>
+      store.write({ signal, onProgress: (pagesDone) => progress(pagesDone / steps) }),
     );
     if (Array.isArray(written)) {
       onStep(written);
       await written[0]?.share(text.share);
     } else if (written === 'newWarning') {
       onStep('warning');
-    } else if (written !== 'cancelled') {
+    } else if (written && written !== 'cancelled') {
       if (!(await dialog.confirm(setbacks[written]()))) return;
       if (written === 'tooLarge') store.allowSplit(true);
       await write();
@@ -68,7 +68,7 @@ export const ExportSteps = observer(function ExportSteps({
     });
   const coverAndGoOn = async (): Promise<void> => {
     close();
-    if (await coverAll()) await exportIfSafe();
+    if (await coverAll.run()) await exportIfSafe();
   };
   const mask = (id: string): void => {
     close();
@@ -93,7 +93,8 @@ export const ExportSteps = observer(function ExportSteps({
       )}
       {step === 'look' && <LookSheet {...warning} onAllChecked={close} />}
       {Array.isArray(step) && <ReadySheet store={store} files={step} onClose={close} />}
-      {progress.sheet}
+      {coverAll.sheet}
+      {generating.sheet}
     </>
   );
 });

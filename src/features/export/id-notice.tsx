@@ -10,7 +10,6 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
 import { useCoverAll } from './use-cover-all';
-import { useProgress } from './use-progress';
 
 /** Stays until every ID number in the claim is covered and every doubtful page has been looked over. */
 export const IdNotice = observer(function IdNotice({
@@ -21,14 +20,13 @@ export const IdNotice = observer(function IdNotice({
   onLook(): void;
 }): ReactNode {
   const text = useText(exportWarningText);
-  const progress = useProgress();
-  const coverAll = useCoverAll(store, progress);
+  const coverAll = useCoverAll(store);
   const { exposed, unchecked } = store;
   return (
     <>
       {exposed.length > 0 && (
         <Notice tone="danger" icon={ShieldAlert} title={text.exposed(exposed.length)} message={text.whyCover}>
-          <Button small label={text.coverAll} onPress={coverAll} />
+          <Button small label={text.coverAll} onPress={coverAll.run} />
         </Notice>
       )}
       {unchecked.length > 0 && (
@@ -36,7 +34,7 @@ export const IdNotice = observer(function IdNotice({
           <Button small label={text.lookNow} onPress={onLook} />
         </Notice>
       )}
-      {progress.sheet}
+      {coverAll.sheet}
     </>
   );
 });

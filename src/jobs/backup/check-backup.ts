@@ -1,5 +1,6 @@
 import { DATABASE_FORMAT } from '@/db/migrations';
 import { Failure } from '@/domain/failure';
+import { stretch, type Progress } from '@/domain/progress';
 import type { Cryptography } from '@/platform/crypto/types';
 
 import {
@@ -12,8 +13,7 @@ import {
   type Manifest,
 } from './contents';
 import { damaged, EntryReader, type Place } from './entries';
-import { readBackupKey, type BackupFailure, type BackupFile } from './header';
-import { KEY_SHARE, stretch, type Progress } from './progress';
+import { KEY_SHARE, readBackupKey, type BackupFailure, type BackupFile } from './header';
 
 /** A backup that has been read to its end and found whole. */
 export interface CheckedBackup {

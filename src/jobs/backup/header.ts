@@ -3,10 +3,9 @@ import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { normalPassphrase } from '@/domain/backup/passphrase';
 import { Failure } from '@/domain/failure';
+import type { Progress } from '@/domain/progress';
 import type { Cryptography } from '@/platform/crypto/types';
 import type { PickedFile } from '@/platform/picker/types';
-
-import type { Progress } from './progress';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -32,6 +31,9 @@ const CHECKSUM_AT = KEY_CHECK_AT + HASH_BYTES;
 
 /** As costly as a phone can bear: there it runs as plain JavaScript, for some seconds. */
 const SCRYPT = { N: 2 ** 15, r: 8, p: 1, dkLen: 32, asyncTick: 100 };
+
+/** How much of the bar goes to turning the passphrase into a key. */
+export const KEY_SHARE = 0.3;
 
 export const isSameBytes = (a: Uint8Array, b: Uint8Array): boolean => bytesToHex(a) === bytesToHex(b);
 

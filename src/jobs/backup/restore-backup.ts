@@ -2,6 +2,7 @@ import type { Alongside, Connection } from '@/db/database';
 import { insertRows, loadDump } from '@/db/dump';
 import { readLedger, writeLedger } from '@/db/ledger';
 import { replaceDatabase } from '@/db/open';
+import type { Progress } from '@/domain/progress';
 import type { Platform } from '@/platform';
 import { IMAGES_FOLDER } from '@/platform/files/path';
 
@@ -9,7 +10,6 @@ import type { CheckedBackup } from './check-backup';
 import { decodeRows, ROWS_ENTRY } from './contents';
 import { damaged, type Entry } from './entries';
 import { isSameBytes } from './header';
-import type { Progress } from './progress';
 
 /**
  * Replaces the stored data while the app is stopped. The images go in beside those that are there, and one

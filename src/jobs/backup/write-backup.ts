@@ -3,13 +3,13 @@ import { countRows, dumpTable, type StoredRow } from '@/db/dump';
 import { DATABASE_FORMAT } from '@/db/migrations';
 import { localDay, type Instant } from '@/domain/dates';
 import { isFailure } from '@/domain/failure';
+import { stretch, type Progress } from '@/domain/progress';
 import type { Platform } from '@/platform';
 import type { OutgoingFile } from '@/platform/sharing/types';
 
 import { encodeJson, MANIFEST_ENTRY, pathsIn, ROWS_ENTRY } from './contents';
 import { writeEntries, type AddEntry } from './entries';
-import { newBackupKey } from './header';
-import { KEY_SHARE, stretch, type Progress } from './progress';
+import { KEY_SHARE, newBackupKey } from './header';
 
 export interface Backup {
   file: OutgoingFile;

@@ -5,6 +5,3 @@ export type Progress = (fraction: number) => void;
 export function stretch(progress: Progress, from: number, to: number): Progress {
   return (fraction) => progress(from + fraction * (to - from));
 }
-
-/** How much of the bar goes to turning the passphrase into a key. */
-export const KEY_SHARE = 0.3;
