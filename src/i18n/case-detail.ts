@@ -12,7 +12,6 @@ export const caseDetailText = defineMessages({
     note: 'Note',
     addNote: 'Add a note',
     editNote: 'Edit the note',
-    markSubmitted: 'Mark submitted',
     reopen: 'Reopen',
     advice: {
       submitted: 'Its amounts are fixed as you submitted them. Reopen it to change them.',
@@ -35,7 +34,6 @@ export const caseDetailText = defineMessages({
     note: '메모',
     addNote: '메모 남기기',
     editNote: '메모 고치기',
-    markSubmitted: '제출 완료로 표시',
     reopen: '제출 취소',
     advice: {
       submitted: '금액은 제출한 그대로 고정돼 있어요. 바꾸려면 제출을 취소해 주세요.',

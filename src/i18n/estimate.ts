@@ -2,8 +2,6 @@ import { counted, defineMessages } from './messages';
 
 export const estimateText = defineMessages({
   en: {
-    planYear: 'Plan year',
-    year: (year: number) => `${year}`,
     expected: 'Expected reimbursement',
     showWorking: 'See the working',
     working: (year: number) => `How ${year} adds up`,
@@ -27,8 +25,6 @@ export const estimateText = defineMessages({
     },
   },
   ko: {
-    planYear: '지원 연도',
-    year: (year) => `${year}년`,
     expected: '예상 환급액',
     showWorking: '계산 보기',
     working: (year) => `${year}년 계산 내역`,

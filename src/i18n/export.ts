@@ -16,7 +16,6 @@ export const exportText = defineMessages({
       message: 'The PDF shows their amounts as you submitted them.',
     },
     total: 'This claim',
-    caseCount: (count: number) => counted(count, 'case'),
     pageCount: (count: number) => counted(count, 'page'),
     fileCount: (count: number) => counted(count, 'file'),
     size: (bytes: number) => `${megabytes(bytes)} MB`,
@@ -67,7 +66,6 @@ export const exportText = defineMessages({
     isOverLimit: 'Over the size limit',
     whyMark:
       'Once you have sent it, mark its cases as submitted. That fixes their amounts as the cover shows them, and ends their reminders.',
-    markSubmitted: 'Mark submitted',
     notYet: 'Not yet',
     marked: (count: number) => `${counted(count, 'case')} marked as submitted.`,
     unmarked: (count: number, amount: string) => ({
@@ -89,7 +87,6 @@ export const exportText = defineMessages({
     seeSubmissions: '제출 내역 보기',
     repeat: { title: '이미 제출한 건이에요', message: '제출했을 때의 금액 그대로 PDF를 만들어요.' },
     total: '이번 청구 금액',
-    caseCount: (count) => `${count}건`,
     pageCount: (count) => `${count}쪽`,
     fileCount: (count) => `파일 ${count}개`,
     size: (bytes) => `${megabytes(bytes)}MB`,
@@ -138,7 +135,6 @@ export const exportText = defineMessages({
     notShared: '아직 안 보냄',
     isOverLimit: '용량 제한 초과',
     whyMark: '회사에 냈다면 제출 완료로 표시해 주세요. 금액이 표지에 적힌 대로 고정되고, 기한 알림도 꺼져요.',
-    markSubmitted: '제출 완료로 표시',
     notYet: '나중에',
     marked: (count) => `${count}건을 제출 완료로 표시했어요.`,
     unmarked: (count, amount) => ({

@@ -25,6 +25,7 @@ export const formats = defineMessages({
     weekday: dateAs('en', 'dd'),
     /** From 1 to 12. */
     month: (month: number) => dayjs(new Date(2000, month - 1)).format('MMM'),
+    year: (year: number) => String(year),
   },
   ko: {
     won: (amount) => `${sign(amount)}${groupDigits(Math.abs(amount))}원`,
@@ -34,5 +35,6 @@ export const formats = defineMessages({
     yearMonth: dateAs('ko', 'YYYY년 M월'),
     weekday: dateAs('ko', 'dd'),
     month: (month) => `${month}월`,
+    year: (year) => `${year}년`,
   },
 });

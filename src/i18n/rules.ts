@@ -4,8 +4,6 @@ export const rulesText = defineMessages({
   en: {
     title: 'Plan rules',
     about: 'Copy these from your employer’s plan. They are used as you enter them.',
-    planYear: 'Plan year',
-    year: (year: number) => String(year),
     follows: (year: number, source: number) => `${year} uses the rules of ${source}`,
     changesFrom: (year: number) => `If you change them here, ${year} gets rules of its own.`,
     followAgain: (year: number) => `Remove the rules of ${year}`,
@@ -34,8 +32,6 @@ export const rulesText = defineMessages({
   ko: {
     title: '지원 기준',
     about: '회사의 의료비 지원 규정을 보고 입력해 주세요. 입력한 그대로 계산해요.',
-    planYear: '지원 연도',
-    year: (year) => `${year}년`,
     follows: (year, source) => `${year}년은 ${source}년 기준을 쓰고 있어요`,
     changesFrom: (year) => `여기서 바꾸면 ${year}년 기준이 따로 저장돼요.`,
     followAgain: (year) => `${year}년 기준 삭제`,

@@ -1,9 +1,12 @@
-import { defineMessages } from './messages';
+import { counted, defineMessages } from './messages';
 
 /** The product's words, the same on every screen and on the PDF's cover. */
 export const terms = defineMessages({
   en: {
     me: 'Me',
+    planYear: 'Plan year',
+    caseCount: (count: number) => counted(count, 'case'),
+    action: { mask: 'Mask ID numbers', coverAll: 'Cover all', markSubmitted: 'Mark submitted' },
     documentType: {
       receipt: 'Receipt',
       itemized: 'Itemized statement',
@@ -46,6 +49,9 @@ export const terms = defineMessages({
   },
   ko: {
     me: '나',
+    planYear: '지원 연도',
+    caseCount: (count) => `${count}건`,
+    action: { mask: '주민번호 가리기', coverAll: '모두 가리기', markSubmitted: '제출 완료로 표시' },
     documentType: { receipt: '영수증', itemized: '세부내역서', prescription: '처방전', other: '기타' },
     institutionKind: { hospital: '병원', pharmacy: '약국', unknown: '모름' },
     category: { general: '일반', upgradedRoom: '상급병실', herbal: '한약', uncovered: '지원 제외' },

@@ -70,6 +70,7 @@ export function CaseDetail({ summary }: Props): ReactNode {
 function MainActions({ summary }: Props): ReactNode {
   const actions = useCaseActions();
   const text = useText(caseDetailText);
+  const { action } = useText(terms);
   const exportLabel = useText(casesText).export;
   if (summary.submitted)
     return <Button kind="secondary" label={text.reopen} onPress={() => actions.reopen(summary)} />;
@@ -81,7 +82,7 @@ function MainActions({ summary }: Props): ReactNode {
         label={exportLabel}
         onPress={() => router.navigate(`/export?cases=${summary.id}`)}
       />
-      <Button grow label={text.markSubmitted} onPress={() => actions.submit(summary)} />
+      <Button grow label={action.markSubmitted} onPress={() => actions.submit(summary)} />
     </Row>
   );
 }

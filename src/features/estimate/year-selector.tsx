@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { planYearPeriod } from '@/domain/claims/plan-year';
-import { estimateText } from '@/i18n/estimate';
 import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
+import { terms } from '@/i18n/terms';
 import { Select } from '@/ui/select';
 import type { TextProps } from '@/ui/text';
 
@@ -14,7 +14,7 @@ export const YearSelector = observer(function YearSelector({
   variant,
 }: Pick<TextProps, 'variant'>): ReactNode {
   const { claims, ledger } = useApp();
-  const text = useText(estimateText);
+  const { planYear } = useText(terms);
   const format = useText(formats);
   const periodOf = (year: number): string => {
     const { first, last } = planYearPeriod(ledger.current, year);
@@ -24,8 +24,8 @@ export const YearSelector = observer(function YearSelector({
   return (
     <Select
       variant={variant}
-      label={text.planYear}
-      choices={claims.years.map((year) => ({ value: year, label: text.year(year) }))}
+      label={planYear}
+      choices={claims.years.map((year) => ({ value: year, label: format.year(year) }))}
       detailOf={periodOf}
       value={claims.year}
       onChange={(year) => claims.showYear(year)}

@@ -9,6 +9,7 @@ import { previewOf } from '@/domain/report/preview';
 import { coverWords } from '@/i18n/cover';
 import { exportText } from '@/i18n/export';
 import { useText } from '@/i18n/language';
+import { terms } from '@/i18n/terms';
 import type { ExportStore } from '@/stores/export-store';
 import { Amount } from '@/ui/amount-line';
 import { Icon } from '@/ui/icon';
@@ -23,6 +24,7 @@ import { PreviewSheet } from './preview/preview-sheet';
 /** How much the PDF claims, how large it is, and the top of its cover, which opens the preview. */
 export const ClaimCard = observer(function ClaimCard({ store }: { store: ExportStore }): ReactNode {
   const text = useText(exportText);
+  const { caseCount } = useText(terms);
   const words = useText(coverWords);
   const { line, fill } = useColors();
   const [isPreviewOpen, setPreviewOpen] = useState(false);
@@ -37,9 +39,7 @@ export const ClaimCard = observer(function ClaimCard({ store }: { store: ExportS
       ? text.size(exactBytes)
       : text.about(text.size(sumBy(parts, (part) => forecastSize(part, limit).bytes)));
     const files = parts.length > 1 && text.fileCount(parts.length);
-    return [text.caseCount(chosen.length), text.pageCount(pages.length), size, files]
-      .filter(Boolean)
-      .join(' · ');
+    return [caseCount(chosen.length), text.pageCount(pages.length), size, files].filter(Boolean).join(' · ');
   };
 
   return (

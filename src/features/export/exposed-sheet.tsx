@@ -6,6 +6,7 @@ import type { ClaimPage } from '@/domain/report/claim';
 import { common } from '@/i18n/common';
 import { exportWarningText } from '@/i18n/export-warning';
 import { useText } from '@/i18n/language';
+import { terms } from '@/i18n/terms';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Row, Stack } from '@/ui/layout';
@@ -37,13 +38,14 @@ export function ExposedSheet({
   onClose,
 }: ExposedSheetProps): ReactNode {
   const text = useText(exportWarningText);
+  const { action } = useText(terms);
   const { cancel } = useText(common);
   const rowOf = ({ document }: ClaimPage): ReactNode => (
     <PageRow key={document.id} document={document} onMask={onMask} />
   );
   const footer = (
     <>
-      <Button label={text.coverAll} onPress={onCoverAll} />
+      <Button label={action.coverAll} onPress={onCoverAll} />
       <Button small kind="danger" label={text.exportAnyway} onPress={onExportAnyway} />
       {/* Last, where the second touch of a double tap on "Generate PDF" lands. */}
       <Button kind="plain" label={cancel} onPress={onClose} />
@@ -67,10 +69,10 @@ function PageRow({
   document,
   onMask,
 }: Pick<ClaimPage, 'document'> & Pick<ExposedSheetProps, 'onMask'>): ReactNode {
-  const text = useText(exportWarningText);
+  const { action } = useText(terms);
   const names = useNames();
   return (
-    <Touchable accessibilityHint={text.mask} onPress={() => onMask(document.id)}>
+    <Touchable accessibilityHint={action.mask} onPress={() => onMask(document.id)}>
       <Row gap="md">
         <Thumbnail id={document.id} width={60} />
         <Stack grow gap="xs">

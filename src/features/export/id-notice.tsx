@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { exportWarningText } from '@/i18n/export-warning';
 import { useText } from '@/i18n/language';
+import { terms } from '@/i18n/terms';
 import type { ExportStore } from '@/stores/export-store';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -20,13 +21,14 @@ export const IdNotice = observer(function IdNotice({
   onLook(): void;
 }): ReactNode {
   const text = useText(exportWarningText);
+  const { action } = useText(terms);
   const coverAll = useCoverAll(store);
   const { exposed, unchecked } = store;
   return (
     <>
       {exposed.length > 0 && (
         <Notice tone="danger" icon={ShieldAlert} title={text.exposed(exposed.length)} message={text.whyCover}>
-          <Button small label={text.coverAll} onPress={coverAll.run} />
+          <Button small label={action.coverAll} onPress={coverAll.run} />
         </Notice>
       )}
       {unchecked.length > 0 && (

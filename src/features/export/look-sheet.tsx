@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { ClaimPage } from '@/domain/report/claim';
 import { exportWarningText } from '@/i18n/export-warning';
 import { useText } from '@/i18n/language';
+import { terms } from '@/i18n/terms';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
@@ -76,11 +77,12 @@ interface AnswersProps extends Pick<LookSheetProps, 'onExportAnyway'> {
 
 function Answers({ onConfirm, onMask, onExportAnyway }: AnswersProps): ReactNode {
   const text = useText(exportWarningText);
+  const { action } = useText(terms);
   const disabled = !useIsSettled();
   return (
     <>
       <Button label={text.noneInSight} disabled={disabled} onPress={onConfirm} />
-      <Button small kind="secondary" label={text.mask} onPress={onMask} />
+      <Button small kind="secondary" label={action.mask} onPress={onMask} />
       {onExportAnyway && (
         <Button small kind="danger" label={text.exportAnyway} disabled={disabled} onPress={onExportAnyway} />
       )}

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { exportText } from '@/i18n/export';
 import { useText } from '@/i18n/language';
+import { terms } from '@/i18n/terms';
 import type { OutgoingFile } from '@/platform/sharing/types';
 import type { ExportStore } from '@/stores/export-store';
 import { Badge } from '@/ui/badge';
@@ -33,6 +34,7 @@ export const ReadySheet = observer(function ReadySheet({
   onClose,
 }: ReadySheetProps): ReactNode {
   const text = useText(exportText);
+  const { action } = useText(terms);
   const attempt = useAttempt(text.failures);
   const markSubmitted = useMarkSubmitted();
   const [unshared, setUnshared] = useState(files.slice(1));
@@ -55,7 +57,7 @@ export const ReadySheet = observer(function ReadySheet({
       {next && (
         <Button label={text.shareFile(files.indexOf(next) + 1, files.length)} onPress={() => share(next)} />
       )}
-      {offersMarking && <Button label={text.markSubmitted} onPress={mark} />}
+      {offersMarking && <Button label={action.markSubmitted} onPress={mark} />}
       {offersMarking && <Button kind="secondary" label={text.notYet} onPress={onClose} />}
     </>
   );

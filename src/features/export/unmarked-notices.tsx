@@ -5,6 +5,7 @@ import { unmarkedExports } from '@/domain/report/choice';
 import { exportText } from '@/i18n/export';
 import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
+import { terms } from '@/i18n/terms';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
@@ -15,11 +16,12 @@ import { useMarkSubmitted } from './use-mark-submitted';
 export const UnmarkedNotices = observer(function UnmarkedNotices(): ReactNode {
   const { ledger } = useApp();
   const text = useText(exportText);
+  const { action } = useText(terms);
   const { won } = useText(formats);
   const markSubmitted = useMarkSubmitted();
   return unmarkedExports(ledger.current).map(({ caseIds, claim }) => (
     <Notice key={caseIds[0]} {...text.unmarked(caseIds.length, won(claim))}>
-      <Button small label={text.markSubmitted} onPress={() => markSubmitted(caseIds)} />
+      <Button small label={action.markSubmitted} onPress={() => markSubmitted(caseIds)} />
     </Notice>
   ));
 });

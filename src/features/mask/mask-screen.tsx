@@ -12,6 +12,7 @@ import type { IdRegion, Page } from '@/domain/model/page';
 import { common } from '@/i18n/common';
 import { useText } from '@/i18n/language';
 import { maskText } from '@/i18n/mask';
+import { terms } from '@/i18n/terms';
 import { Button, IconButton } from '@/ui/button';
 import { useLeaveGuard } from '@/ui/form/use-leave-guard';
 import { Icon } from '@/ui/icon';
@@ -41,6 +42,7 @@ export const MaskScreen = observer(function MaskScreen(): ReactNode {
 function MaskEditor({ saved }: { saved: Page }): ReactNode {
   const { pages } = useApp();
   const text = useText(maskText);
+  const { action } = useText(terms);
   const general = useText(common);
   const [painting, actions, canUndo] = usePainting(saved);
   const [focus, setFocus] = useState<IdRegion | null>(null);
@@ -72,7 +74,7 @@ function MaskEditor({ saved }: { saved: Page }): ReactNode {
         {saved.idRegions.length > 0 && (
           <Button
             grow
-            label={text.coverAll}
+            label={action.coverAll}
             kind={exposed.length > 0 ? 'primary' : 'secondary'}
             disabled={exposed.length === 0}
             onPress={() => actions.paint(...coverRegions(exposed, page))}

@@ -4,7 +4,6 @@ import { maskStateOf } from '@/domain/masking/mask-state';
 import type { Page } from '@/domain/model/page';
 import type { PaperSoFar } from '@/domain/review/typed-fields';
 import { useText } from '@/i18n/language';
-import { reviewText } from '@/i18n/review';
 import { terms } from '@/i18n/terms';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -24,7 +23,7 @@ export function PageStatus({ page, paper: { type, personId } }: PageStatusProps)
   const { people } = ledger.current;
   const patient = people.size > 1 && people.get(personId ?? '');
   const state = useMemo(() => maskStateOf(page, type), [page, type]);
-  const text = useText(reviewText);
+  const { action } = useText(terms);
   return (
     <Row wrap spread>
       <Row wrap style={{ flexShrink: 1 }}>
@@ -33,7 +32,7 @@ export function PageStatus({ page, paper: { type, personId } }: PageStatusProps)
         <MaskStateBadge state={state} />
       </Row>
       {state === 'exposed' && (
-        <Button small kind="tinted" label={text.coverAll} onPress={() => pages.coverAll(page.id)} />
+        <Button small kind="tinted" label={action.coverAll} onPress={() => pages.coverAll(page.id)} />
       )}
     </Row>
   );

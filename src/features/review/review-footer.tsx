@@ -6,6 +6,7 @@ import { common } from '@/i18n/common';
 import { documentFieldsText } from '@/i18n/document-fields';
 import { useText } from '@/i18n/language';
 import { reviewText } from '@/i18n/review';
+import { terms } from '@/i18n/terms';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -21,6 +22,7 @@ interface ReviewFooterProps {
 
 export function ReviewFooter({ form, canSave = true, onSave }: ReviewFooterProps): ReactNode {
   const text = useText(reviewText);
+  const { action } = useText(terms);
   const { label } = useText(documentFieldsText);
   const { save } = useText(common);
   const { errors, isSubmitted } = useFormState({ control: form.control });
@@ -39,7 +41,7 @@ export function ReviewFooter({ form, canSave = true, onSave }: ReviewFooterProps
       <Row wrap>
         <Button
           kind="secondary"
-          label={text.mask}
+          label={action.mask}
           onPress={() => router.navigate(`/mask/${form.paper.id}`)}
         />
         <Button grow label={save} disabled={!canSave} onPress={onSave} />

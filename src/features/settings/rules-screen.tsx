@@ -9,8 +9,10 @@ import { sortBy, unique } from '@/domain/collections';
 import { asTypedRules, rulesForm } from '@/domain/typing/rules-form';
 import { common } from '@/i18n/common';
 import { fieldProblems } from '@/i18n/field-problems';
+import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
 import { rulesText } from '@/i18n/rules';
+import { terms } from '@/i18n/terms';
 import { Button } from '@/ui/button';
 import { Choices } from '@/ui/choices';
 import { useCheckedForm } from '@/ui/form/use-checked-form';
@@ -40,6 +42,8 @@ interface YearRulesProps {
 const YearRules = observer(function YearRules({ year, years, onYear }: YearRulesProps): ReactNode {
   const { ledger } = useApp();
   const text = useText(rulesText);
+  const format = useText(formats);
+  const { planYear } = useText(terms);
   const { plans, settings } = ledger.current;
   const sourceYear = Number(planFor(ledger.current, year)?.id ?? year);
   const { control, handleSubmit, formState } = useCheckedForm(
@@ -63,8 +67,8 @@ const YearRules = observer(function YearRules({ year, years, onYear }: YearRules
       <Text color="inkSoft">{text.about}</Text>
       {plans.size > 0 && years.length > 1 && (
         <Choices
-          label={text.planYear}
-          choices={years.map((value) => ({ value, label: text.year(value) }))}
+          label={planYear}
+          choices={years.map((value) => ({ value, label: format.year(value) }))}
           value={year}
           onChange={(chosen) => chosen !== year && confirmDiscard(() => onYear(chosen))}
         />

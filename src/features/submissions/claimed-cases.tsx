@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type { Submission } from '@/domain/model/submission';
 import { useText } from '@/i18n/language';
 import { submissionsText } from '@/i18n/submissions';
+import { terms } from '@/i18n/terms';
 import { Amount, AmountLine } from '@/ui/amount-line';
 import { Card } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
@@ -22,10 +23,11 @@ export const ClaimedCases = observer(function ClaimedCases({
 }): ReactNode {
   const { claims } = useApp();
   const text = useText(submissionsText);
+  const { caseCount } = useText(terms);
   const names = useNames();
   return (
     <Card gap="lg">
-      <Heading>{text.caseCount(submission.claims.length)}</Heading>
+      <Heading>{caseCount(submission.claims.length)}</Heading>
       {submission.claims.map(({ caseId, claim }) => {
         const summary = claims.summaryOf(caseId);
         if (!summary) return <AmountLine key={caseId} label={text.caseGone} won={claim} />;

@@ -11,6 +11,7 @@ import type { Submission } from '@/domain/model/submission';
 import { formats } from '@/i18n/formats';
 import { useText } from '@/i18n/language';
 import { submissionsText } from '@/i18n/submissions';
+import { terms } from '@/i18n/terms';
 import { Amount } from '@/ui/amount-line';
 import { EmptyState } from '@/ui/empty-state';
 import { Card, Row, Stack } from '@/ui/layout';
@@ -53,7 +54,7 @@ export const SubmissionsScreen = observer(function SubmissionsScreen(): ReactNod
 });
 
 function SubmissionCard({ submission }: { submission: Submission }): ReactNode {
-  const text = useText(submissionsText);
+  const { caseCount } = useText(terms);
   const format = useText(formats);
   const outcome = outcomeOf(submission);
   return (
@@ -64,7 +65,7 @@ function SubmissionCard({ submission }: { submission: Submission }): ReactNode {
         </TitleAndAmount>
         <Row spread wrap>
           <Text variant="caption" color="inkSoft">
-            {text.caseCount(submission.claims.length)}
+            {caseCount(submission.claims.length)}
           </Text>
           <OutcomeBadge {...outcome} />
         </Row>

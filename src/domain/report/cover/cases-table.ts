@@ -50,7 +50,7 @@ export function casesTable(cases: readonly ClaimCase[], firstPage: number, words
   const years = [...groupBy(cases, (each) => each.planYear)];
   const rows = years.flatMap(([year, inYear]) => [
     ...inYear.map(caseRow),
-    ...(years.length > 1 ? [totalRow(words.planYear(year), inYear, 'subtotal')] : []),
+    ...(years.length > 1 ? [totalRow(words.subtotal(year), inYear, 'subtotal')] : []),
   ]);
   const headings = ['No.', words.column.patient, words.column.date];
   return {

@@ -23,7 +23,7 @@ export interface CoverWords extends ColumnWords {
   countColumn: string;
   otherCutsColumn: string;
   pagesColumn: string;
-  planYear(year: number): string;
+  subtotal(planYear: number): string;
   total: string;
   supplement: string;
   notAttached: string;
