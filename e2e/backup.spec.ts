@@ -1,19 +1,19 @@
 import { readFile } from 'node:fs/promises';
 
+import { chooseFiles, press } from '../dev/controls';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
+import { storedFiles } from '../dev/seed/stored-files';
 import { expectAccessible } from './support/access';
-import { storedFiles, storedImages } from './support/storage';
+import { downloadedFile } from './support/downloads';
+import { storedImages } from './support/storage';
 import { expect, test } from './support/test';
 
 const PASSPHRASE = '봄날의 곰 사탕 세 개';
 const ODD_NAMES = ['<img src=x>', "'; DROP TABLE people", '../x', '👩‍⚕️🏥', '가'.repeat(200)];
 
-const press = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-
 async function choose(page, buffer, control = 'Choose backup file') {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, control);
-  await (await chooser).setFiles({ name: '백업.medclaim', mimeType: 'application/octet-stream', buffer });
+  const file = { name: '백업.medclaim', mimeType: 'application/octet-stream', buffer };
+  await chooseFiles(page, file, () => press(page, control));
 }
 
 async function open(page, passphrase) {
@@ -45,9 +45,8 @@ test('a backup brings back everything that Delete all data removed', async ({ pa
   await expect(page.getByRole('alert')).toHaveText('The two passphrases differ.');
   await expectAccessible(page);
   await page.getByLabel('Passphrase again').fill(PASSPHRASE);
-  const [download] = await Promise.all([page.waitForEvent('download'), page.keyboard.press('Enter')]);
-  expect(download.suggestedFilename()).toMatch(/^Medical Expense Claim \d{4}-\d\d-\d\d\.medclaim$/);
-  const backup = await readFile(await download.path());
+  const { name, bytes: backup } = await downloadedFile(page, () => page.keyboard.press('Enter'));
+  expect(name).toMatch(/^Medical Expense Claim \d{4}-\d\d-\d\d\.medclaim$/);
   await press(page, 'Yes, it’s saved');
   await press(page, 'Settings');
   await expect(page.getByText(/^Last backup: /)).toBeVisible();

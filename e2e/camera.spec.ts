@@ -1,8 +1,9 @@
+import { button } from '../dev/controls';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
 import { test } from './support/camera';
 import { draftOf } from './support/drafts';
-import { button, dateField, importFiles, storedPageSizes } from './support/intake';
+import { dateField, importFiles, storedPageSizes } from './support/intake';
 import { expect } from './support/test';
 
 test('acceptance check 2: a captured hospital receipt fills Review, and is kept nowhere else', async ({

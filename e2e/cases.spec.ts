@@ -2,12 +2,12 @@ import { editDocument } from '@/domain/changes/documents';
 import { markSubmitted } from '@/domain/changes/submissions';
 import { addDays } from '@/domain/dates';
 
+import { button } from '../dev/controls';
 import { makePaper } from '../dev/papers/paper';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { seedPage } from '../dev/seed/pages';
 import { expectAccessible } from './support/access';
 import { banner, card, cards, face, row, sheet, undoBar } from './support/cases';
-import { button } from './support/intake';
 import { expect, test } from './support/test';
 
 const pharmacy = { institutionKind: 'pharmacy', institutionName: '새봄약국', patientPaid: 12_300 };

@@ -1,9 +1,9 @@
 import { addDays } from '@/domain/dates';
 
+import { button } from '../dev/controls';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
 import { banner, card, cards, face } from './support/cases';
-import { button } from './support/intake';
 import { expect, test } from './support/test';
 
 const TODAY = '2026-01-07';

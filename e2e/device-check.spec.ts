@@ -1,5 +1,5 @@
+import { storedFiles } from '../dev/seed/stored-files';
 import { expectAccessible } from './support/access';
-import { storedFiles } from './support/storage';
 import { expect, test } from './support/test';
 
 test('Check this device passes in a browser, and leaves no file', async ({ page }) => {

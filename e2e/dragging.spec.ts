@@ -2,6 +2,7 @@ import { changeSettings } from '@/domain/changes/settings';
 import { markSubmitted } from '@/domain/changes/submissions';
 import { addDays } from '@/domain/dates';
 
+import { button } from '../dev/controls';
 import { pointIn } from '../dev/finger';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
@@ -17,7 +18,6 @@ import {
   sheet,
   undoBar,
 } from './support/cases';
-import { button } from './support/intake';
 import { expect, test } from './support/test';
 
 const pharmacy = { institutionKind: 'pharmacy', institutionName: '새봄약국', patientPaid: 12_300 };

@@ -1,3 +1,4 @@
+import { button } from '../dev/controls';
 import { pointIn } from '../dev/finger';
 import { scan } from '../dev/papers/images';
 import { makePaper } from '../dev/papers/paper';
@@ -5,8 +6,8 @@ import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { seedPage } from '../dev/seed/pages';
 import { expectAccessible } from './support/access';
 import { sheet } from './support/cases';
-import { button, importAndSave } from './support/intake';
-import { downloadedPdf, lightestIn } from './support/pdf';
+import { downloadedPdf, lightestIn } from './support/downloads';
+import { importAndSave } from './support/intake';
 import { expect, test } from './support/test';
 
 const WARNING = 'An ID number is not masked on 1 page';

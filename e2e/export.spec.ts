@@ -4,15 +4,15 @@ import { changeSettings } from '@/domain/changes/settings';
 import { markSubmitted } from '@/domain/changes/submissions';
 import { addDays } from '@/domain/dates';
 
+import { button } from '../dev/controls';
 import { pointIn } from '../dev/finger';
 import { makePaper } from '../dev/papers/paper';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { seedPage } from '../dev/seed/pages';
+import { storedFiles } from '../dev/seed/stored-files';
 import { expectAccessible } from './support/access';
 import { sheet } from './support/cases';
-import { button } from './support/intake';
-import { downloadedFile, downloadedPdf } from './support/pdf';
-import { storedFiles } from './support/storage';
+import { downloadedFile, downloadedPdf } from './support/downloads';
 import { expect, test } from './support/test';
 
 const cover = (within) => within.getByTitle('Cover').contentFrame().locator('section');

@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 
+import { button } from '../dev/controls';
 import { pointIn } from '../dev/finger';
 import { makePaper } from '../dev/papers/paper';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { seedPage } from '../dev/seed/pages';
 import { expectAccessible } from './support/access';
-import { button } from './support/intake';
 import { expect, test } from './support/test';
 
 const outlines = (page) => page.getByRole('img', { name: 'ID number not masked' });

@@ -1,7 +1,7 @@
+import { button } from '../dev/controls';
 import { serveFolder } from '../scripts/server';
 import { test } from './support/camera';
-import { button } from './support/intake';
-import { downloadedPdf } from './support/pdf';
+import { downloadedPdf } from './support/downloads';
 import { expect } from './support/test';
 
 test.use({ serviceWorkers: 'allow', permissions: ['camera'] });

@@ -9,8 +9,9 @@ import {
   showText,
 } from '@cantoo/pdf-lib';
 
+import { button } from '../dev/controls';
 import { expectAccessible } from './support/access';
-import { button, dateField, importFiles, storedPageSizes } from './support/intake';
+import { dateField, importFiles, storedPageSizes } from './support/intake';
 import { expect, test } from './support/test';
 
 const pdfFile = (name, bytes) => ({ name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) });

@@ -1,13 +1,13 @@
 import sharp from 'sharp';
 
+import { button } from '../dev/controls';
 import { pointIn } from '../dev/finger';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
 import { draftOf, visitFile } from './support/drafts';
-import { button, dateField, importFiles, storedPageSizes } from './support/intake';
+import { dateField, importFiles, jpegFile, storedPageSizes } from './support/intake';
 import { expect, test } from './support/test';
 
-const file = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 const blank = () =>
   sharp({ create: { width: 400, height: 600, channels: 3, background: 'white' } })
     .jpeg()
@@ -58,11 +58,11 @@ test('a batch goes on past bad files, is cropped and turned, and survives a relo
   const photo = await blank();
   await page.goto('/');
   await importFiles(page, [
-    file('one.jpg', photo),
-    file('빈 파일.jpg', Buffer.of()),
-    file('<img src=x>.jpg', Buffer.from('not a photo')),
-    file('two.JPG', photo),
-    file('three.png', photo),
+    jpegFile('one.jpg', photo),
+    jpegFile('빈 파일.jpg', Buffer.of()),
+    jpegFile('<img src=x>.jpg', Buffer.from('not a photo')),
+    jpegFile('two.JPG', photo),
+    jpegFile('three.png', photo),
   ]);
   const message = page.getByRole('dialog', { name: '2 files couldn’t be added' });
   await expect(message).toContainText('빈 파일.jpg The file is empty.');

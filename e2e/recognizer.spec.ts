@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 
+import { button } from '../dev/controls';
 import { paperFile } from '../dev/papers/images';
-import { button, importFiles } from './support/intake';
-import { storedFiles } from './support/storage';
+import { storedFiles } from '../dev/seed/stored-files';
+import { importFiles, jpegFile } from './support/intake';
 import { expect, test } from './support/test';
-
-const file = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
 test('all eight EXIF orientations are stored upright, with no metadata', async ({ page }) => {
   const dark = { create: { width: 40, height: 20, channels: 3, background: 'black' } };
@@ -23,7 +22,7 @@ test('all eight EXIF orientations are stored upright, with no metadata', async (
   ];
   const photos = undoings.map(async ([mirror, turn], index) => {
     const asShot = sharp(await sharp(marked).flop(mirror).toBuffer()).rotate(turn);
-    return file(`${index}.jpg`, await asShot.withMetadata({ orientation: index + 1 }).toBuffer());
+    return jpegFile(`${index}.jpg`, await asShot.withMetadata({ orientation: index + 1 }).toBuffer());
   });
   await page.goto('/');
   await importFiles(page, await Promise.all(photos));
@@ -50,9 +49,9 @@ test('a page is read after the recognizer has crashed, and a poor photo is calle
     await closed;
   });
   await importFiles(page, [
-    file('sharp.jpg', buffer),
-    file('small.jpg', await sharp(buffer).resize(150).toBuffer()),
-    file('blurred.jpg', await sharp(buffer).blur(6).toBuffer()),
+    jpegFile('sharp.jpg', buffer),
+    jpegFile('small.jpg', await sharp(buffer).resize(150).toBuffer()),
+    jpegFile('blurred.jpg', await sharp(buffer).blur(6).toBuffer()),
   ]);
   await crashed;
   await button(page, 'Skip cropping for all 3').tap();

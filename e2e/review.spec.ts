@@ -1,11 +1,12 @@
 import { markSubmitted } from '@/domain/changes/submissions';
 
+import { button } from '../dev/controls';
 import { pointIn } from '../dev/finger';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { read } from '../test/support/typed-page';
 import { expectAccessible } from './support/access';
 import { draftOf } from './support/drafts';
-import { button, dateField } from './support/intake';
+import { dateField } from './support/intake';
 import { expect, test } from './support/test';
 
 const amountField = (page) => page.getByLabel('Patient-paid amount');

@@ -1,12 +1,11 @@
-import { readFile } from 'node:fs/promises';
-
 import { setNote } from '@/domain/changes/cases';
 import { markSubmitted } from '@/domain/changes/submissions';
 
+import { button } from '../dev/controls';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
 import { sheet } from './support/cases';
-import { button } from './support/intake';
+import { downloadedFile } from './support/downloads';
 import { expect, test } from './support/test';
 
 test('Search charts the year, saves it as CSV, and finds a case of any year', async ({ page, openWith }) => {
@@ -29,11 +28,9 @@ test('Search charts the year, saves it as CSV, and finds a case of any year', as
   await expect(page.getByRole('img', { name: 'Child 1: Apr ₩4,500' })).toBeVisible();
   await expectAccessible(page);
 
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'CSV' }).tap();
-  const download = await downloading;
-  expect(download.suggestedFilename()).toBe('Medical expenses 2025.csv');
-  const dates = (await readFile(await download.path(), 'utf8')).match(/^\d{4}-\d\d-\d\d/gm);
+  const csv = await downloadedFile(page, () => page.getByRole('button', { name: 'CSV' }).tap());
+  expect(csv.name).toBe('Medical expenses 2025.csv');
+  const dates = csv.bytes.toString().match(/^\d{4}-\d\d-\d\d/gm);
   expect(dates).toEqual(['2025-03-10', '2025-04-02', '2025-07-01']);
 
   for (const [query, found] of [

@@ -1,6 +1,6 @@
+import { button } from '../dev/controls';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
-import { button } from './support/intake';
 import { expect, test } from './support/test';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });

@@ -3,8 +3,8 @@ import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { seedPage } from '../dev/seed/pages';
 import { plant } from '../dev/seed/plant';
 import { storedData } from '../dev/seed/stored-data';
+import { storedFiles } from '../dev/seed/stored-files';
 import { expectAccessible } from './support/access';
-import { storedFiles } from './support/storage';
 import { expect, test } from './support/test';
 
 const ELSEWHERE = 'The app is open in another tab';

@@ -1,7 +1,7 @@
+import { button } from '../dev/controls';
 import { LedgerBuilder } from '../dev/seed/ledger-builder';
 import { expectAccessible } from './support/access';
-import { button } from './support/intake';
-import { downloadedFile, downloadedPdf } from './support/pdf';
+import { downloadedFile, downloadedPdf } from './support/downloads';
 import { expect, test } from './support/test';
 
 test('a submission is marked later, made again, paid short and returned', async ({ page, openWith }) => {

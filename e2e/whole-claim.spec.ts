@@ -1,7 +1,8 @@
+import { button, chooseFiles } from '../dev/controls';
 import { photographSample } from '../dev/papers/samples';
+import { downloadedFile, downloadedPdf, lightestIn } from './support/downloads';
 import { visitFile } from './support/drafts';
-import { button, importAndSave } from './support/intake';
-import { downloadedFile, downloadedPdf, lightestIn } from './support/pdf';
+import { importAndSave } from './support/intake';
 import { expect, test } from './support/test';
 
 test('the samples go through Import, Review, Mask and Export to a PDF with the ID number opaque', async ({
@@ -54,8 +55,8 @@ test('a receipt gets to a masked PDF by keyboard alone, in three presses to save
   };
 
   await page.goto('/');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Import')]);
-  await chooser.setFiles(await visitFile('briefHospital', { idNumber: '900101-1234567' }));
+  const receipt = await visitFile('briefHospital', { idNumber: '900101-1234567' });
+  await chooseFiles(page, receipt, () => press('Import'));
   await press('Use photo');
   await press('Save');
 

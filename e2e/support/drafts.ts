@@ -1,6 +1,7 @@
 import { scan } from '../../dev/papers/images';
 import { makePaper } from '../../dev/papers/paper';
 import { seedPage } from '../../dev/seed/pages';
+import { jpegFile } from './intake';
 
 const VISIT = { patientName: '김하늘', treatmentDate: '2025-03-10', paymentDate: '2025-03-10' };
 const CLINIC = { institutionName: '새봄내과의원', businessNumber: '123-90-45674', patientPaid: 45_300 };
@@ -18,7 +19,7 @@ export function visitPaper(kind, facts = {}) {
 
 /** Such a paper as a file to import. */
 export async function visitFile(kind, facts = {}) {
-  return { name: `${kind}.jpg`, mimeType: 'image/jpeg', buffer: (await scan(visitPaper(kind, facts))).jpeg };
+  return jpegFile(`${kind}.jpg`, (await scan(visitPaper(kind, facts))).jpeg);
 }
 
 /** Such a paper already read, for `openWith`'s `drafts`. */

@@ -1,15 +1,14 @@
 import sharp from 'sharp';
 
-import { storedFiles } from './storage';
+import { button, chooseFiles, press } from '../../dev/controls';
+import { storedFiles } from '../../dev/seed/stored-files';
 import { expect } from './test';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const jpegFile = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
 /** Taps Import and chooses files: paths, or `{ name, mimeType, buffer }`. */
 export async function importFiles(page, files) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Import').click();
-  await (await choosing).setFiles(files);
+  await chooseFiles(page, files, () => press(page, 'Import'));
 }
 
 /**

@@ -1,7 +1,5 @@
 import { storedFiles } from '../../dev/seed/stored-files';
 
-export { storedFiles };
-
 export async function storedImages(page) {
   const files = Object.entries(await storedFiles(page));
   return Object.fromEntries(

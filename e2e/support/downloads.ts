@@ -3,17 +3,18 @@ import sharp from 'sharp';
 
 import { cropInPixels } from '@/platform/images/pixels';
 
+import { downloadFrom, press } from '../../dev/controls';
 import { readPdf } from '../../test/support/read-pdf';
 
 /** The `{ name, bytes }` of the file that `act` downloads. */
 export async function downloadedFile(page, act) {
-  const [download] = await Promise.all([page.waitForEvent('download'), act()]);
+  const download = await downloadFrom(page, act);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
 /** Presses a button, and gives the `{ name, bytes, pages, jpegs }` of the PDF that follows. */
 export async function downloadedPdf(page, name = 'Generate PDF') {
-  const file = await downloadedFile(page, () => page.getByRole('button', { name, exact: true }).click());
+  const file = await downloadedFile(page, () => press(page, name));
   return { ...file, ...(await readPdf(file.bytes)) };
 }
 
