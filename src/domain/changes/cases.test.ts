@@ -1,8 +1,11 @@
 import { LedgerBuilder, receipt } from '../../../dev/seed/ledger-builder';
+import { mismatchesOf } from '../cases/placement';
+import { institutionsOf } from '../cases/summary';
 import { documentsOf } from '../model/ledger';
 import { mergeCases, moveDocument, regroupDocument, setNote, splitAll, splitDocument } from './cases';
 import { deleteDocument, editDocument } from './documents';
 import { deletePerson, moveRecords } from './people';
+import { markSubmitted, reopenCase } from './submissions';
 
 let builder;
 beforeEach(() => (builder = new LedgerBuilder().person('child', 'Child 1')));
@@ -59,6 +62,37 @@ test('later pages stay behind their first page, also when it moves', () => {
   expect(idsWith(statement)).toEqual([statement.id, laterPage.id]);
   builder.apply(moveDocument(statement.id, paid.caseId)).apply(deleteDocument(statement.id));
   expect(idsWith(paid)).toEqual([paid.id, laterPage.id]);
+});
+
+test('a first page’s corrected name reaches its later pages', () => {
+  const first = builder.add({ institutionName: '새봄내괴의원' });
+  builder.add({ institutionName: '새봄내괴의원', patientPaid: 0, continues: first.id });
+  builder.apply(editDocument(first.id, { ...first, institutionName: '새봄내과의원' }));
+  expect(institutionsOf(documentsOf(builder.ledger, first.caseId))).toEqual(['새봄내과의원']);
+});
+
+test('a later page that is given its own day and amount becomes a paper of its own', () => {
+  const first = builder.add();
+  const page = builder.add({ patientPaid: 0, continues: first.id });
+  builder.apply(editDocument(page.id, { ...page, treatmentDate: '2025-02-01', patientPaid: 8_000 }));
+  builder.apply(editDocument(first.id, { ...first, patientPaid: 31_000 }));
+  expect(mismatchesOf(builder.ledger.documents.get(page.id), caseOf(page))).toEqual(['date']);
+});
+
+test('a case’s note follows its last document', () => {
+  const document = builder.add();
+  builder.apply(setNote(document.caseId, 'a cold'));
+  builder.apply(editDocument(document.id, { ...document, treatmentDate: '2025-04-01' }));
+  builder.apply(regroupDocument(document.id));
+  expect(caseOf(document)).toMatchObject({ serviceDate: '2025-04-01', note: 'a cold' });
+});
+
+test('the oldest supplement takes the place of a case that is gone', () => {
+  const first = builder.add();
+  const second = builder.apply(markSubmitted([first.caseId])).add();
+  const third = builder.apply(markSubmitted([second.caseId])).add();
+  builder.apply(reopenCase(first.caseId)).apply(deleteDocument(first.id));
+  expect([second, third].map((each) => caseOf(each).supplementOf)).toEqual([null, second.caseId]);
 });
 
 test('a person can be deleted only once their records have been moved, and never the last', () => {

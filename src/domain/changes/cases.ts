@@ -7,12 +7,26 @@ import { inSequence, type Change } from './change';
 import { caseFor, newCaseFor } from './grouping';
 import { redacted } from './typed-text';
 
-/** A first page takes its later pages along. A later page that is moved alone stops being one. */
+/**
+ * A first page takes its later pages along, and a case's last paper takes its note. A later page that is moved
+ * alone stops being one.
+ */
 function moveInto(ledger: Ledger, document: Document, target: Case): Ledger {
   if (document.caseId === target.id) return ledger;
   const pages = [{ ...document, continues: null }, ...laterPagesOf(ledger, document)];
   const moved = pages.map((page) => ({ ...page, caseId: target.id }));
-  return { ...ledger, cases: withRows(ledger.cases, [target]), documents: withRows(ledger.documents, moved) };
+  const home = isWholeCase(ledger, document)
+    ? withNoteOf(rowOf(ledger.cases, document.caseId), target)
+    : target;
+  return { ...ledger, cases: withRows(ledger.cases, [home]), documents: withRows(ledger.documents, moved) };
+}
+
+function isWholeCase(ledger: Ledger, document: Document): boolean {
+  return documentsOf(ledger, document.caseId).length === 1 + laterPagesOf(ledger, document).length;
+}
+
+function withNoteOf(source: Case, target: Case): Case {
+  return { ...target, note: unique([target.note, source.note]).filter(Boolean).join('\n') };
 }
 
 export function moveDocument(documentId: string, caseId: string): Change {
@@ -23,9 +37,7 @@ export function moveDocument(documentId: string, caseId: string): Change {
 export function splitDocument(documentId: string): Change {
   return (ledger, context) => {
     const document = rowOf(ledger.documents, documentId);
-    const isWholeCase =
-      documentsOf(ledger, document.caseId).length === 1 + laterPagesOf(ledger, document).length;
-    return isWholeCase ? ledger : moveInto(ledger, document, newCaseFor(document, context));
+    return isWholeCase(ledger, document) ? ledger : moveInto(ledger, document, newCaseFor(document, context));
   };
 }
 
@@ -52,10 +64,8 @@ export function mergeCases(sourceId: string, targetId: string): Change {
     const target = rowOf(ledger.cases, targetId);
     if (source === target) return ledger;
 
-    const note = unique([target.note, source.note]).filter(Boolean).join('\n');
     const merged = {
-      ...target,
-      note,
+      ...withNoteOf(source, target),
       supplementOf: target.supplementOf === sourceId ? null : target.supplementOf,
     };
     const supplements = [...ledger.cases.values()]

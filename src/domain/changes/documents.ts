@@ -29,19 +29,26 @@ export function addDocument(fields: NewDocument): Change {
 export function editDocument(id: string, fields: DocumentFields): Change {
   return (ledger, context) => {
     const before = rowOf(ledger.documents, id);
-    const after = { ...before, ...redactedFields(fields, context), savedAt: context.now };
-    const { personId, treatmentDate, paymentDate } = after;
+    const isSame = (...names: (keyof DocumentFields)[]): boolean =>
+      names.every((name) => before[name] === fields[name]);
+    // A later page with a patient, a date or an amount of its own was another paper all along.
+    const continues = isSame('personId', 'treatmentDate', 'paymentDate', 'patientPaid')
+      ? before.continues
+      : null;
+    const after = { ...before, ...redactedFields(fields, context), continues, savedAt: context.now };
+    const { personId, institutionKind, institutionName, treatmentDate, paymentDate } = after;
     const laterPages = laterPagesOf(ledger, before).map((page) => ({
       ...page,
       personId,
+      institutionKind,
+      institutionName,
       treatmentDate,
       paymentDate,
     }));
     const edited = { ...ledger, documents: withRows(ledger.documents, [after, ...laterPages]) };
 
     // While it is the same bill, the parts stay as the user left them.
-    const billFields = ['personId', 'institutionName', 'treatmentDate', 'patientPaid'] as const;
-    const isSameBill = billFields.every((field) => before[field] === after[field]);
+    const isSameBill = isSame('personId', 'institutionName', 'treatmentDate', 'paymentDate', 'patientPaid');
     return isSameBill ? edited : settleStay(settleStay(edited, before), after);
   };
 }

@@ -1,64 +1,51 @@
 import { sortBy, sumBy } from '../collections';
-import { isSameInstitution, serviceDateOf, type Document, type Part } from '../model/document';
+import { wasExported } from '../model/case';
+import { isSameInstitution, serviceDateOf, type Document } from '../model/document';
 import type { Ledger } from '../model/ledger';
 import { withRows } from '../model/rows';
-
-/** A bill, and how much of it another bill also holds. */
-interface Bill {
-  document: Document;
-  isFrozen: boolean;
-  repeated: number;
-}
-
-const isRepeat = (part: Part): boolean => part.category === 'uncovered' && part.reason === 'earlierReceipt';
-const ownParts = (document: Document): Part[] => document.parts.filter((part) => !isRepeat(part));
-const amountOf = (parts: readonly Part[]): number => sumBy(parts, (part) => part.amount);
-
-/** How much has been taken off a bill because another bill holds it too. */
-export const repeatedOf = (document: Document): number => amountOf(document.parts.filter(isRepeat));
+import { repeatedOf, StayBill } from './stay-bill';
 
 /**
  * A stay's final bill includes its interim bills. After `changed` was added, edited or deleted, this takes
- * the repeated money off the final bill, or off the interim ones where the final bill is already submitted.
+ * the repeated money off the final bill, or off the interim ones where the final bill has already gone out.
  */
 export function settleStay(ledger: Ledger, changed: Document): Ledger {
   if (!isStayBill(changed)) return ledger;
-  const stay = [...ledger.documents.values()].filter((each) => isStayBill(each) && isSameStay(each, changed));
+  const stay = stayOf(ledger, changed);
   if (![changed, ...stay].some(mayBeInterim)) return ledger;
 
   const bills = sortBy(
     stay,
     (document) => Number(document.marks.bill !== 'interim'),
     (document) => document.patientPaid,
-  ).map((document): Bill => {
-    const isFrozen = Boolean(ledger.cases.get(document.caseId)?.submitted);
-    return { document, isFrozen, repeated: isFrozen ? repeatedOf(document) : 0 };
-  });
-  bills.forEach((bill, index) => takeOffRepeats(bill, bills.slice(0, index)));
+  ).map((document) => new StayBill(document, Boolean(ledger.cases.get(document.caseId)?.submitted)));
+  bills.forEach((bill, index) => takeOffRepeats(ledger, bill, bills.slice(0, index)));
 
-  return {
-    ...ledger,
-    documents: withRows(ledger.documents, bills.filter((bill) => !bill.isFrozen).map(toDocument)),
-  };
+  const settled = bills.filter((bill) => !bill.isFrozen).map((bill) => bill.settled());
+  return { ...ledger, documents: withRows(ledger.documents, settled) };
 }
 
-function takeOffRepeats(bill: Bill, earlier: readonly Bill[]): void {
+/** Interim bills for one week each share no day, and belong together only through their final bill. */
+function stayOf({ documents }: Ledger, bill: Document): Document[] {
+  const bills = [...documents.values()].filter(isStayBill);
+  const besides = (one: Document): Document[] => bills.filter((each) => isSameStay(each, one));
+  const stay = new Set(besides(bill));
+  stay.forEach((member) => besides(member).forEach((each) => stay.add(each)));
+  return [...stay];
+}
+
+function takeOffRepeats({ cases }: Ledger, bill: StayBill, earlier: readonly StayBill[]): void {
   const included = earlier.filter(({ document }) => isInterimOf(bill.document, document));
-  const claimedElsewhere = sumBy(included, ({ document, repeated }) => document.patientPaid - repeated);
-  let twice = Math.min(bill.document.marks.alreadyPaid ?? 0, claimedElsewhere) - bill.repeated;
+  const claimedElsewhere = sumBy(included, (each) => each.counted);
+  const repeatedParts = included.flatMap((each) => each.countedParts);
+  let twice = Math.min(bill.document.marks.alreadyPaid ?? 0, claimedElsewhere) - repeatedOf(bill.settled());
 
-  for (const carrier of [bill, ...included]) {
-    if (carrier.isFrozen || twice <= 0) continue;
-    const room = carrier.document.patientPaid - amountOf(ownParts(carrier.document)) - carrier.repeated;
-    const taken = Math.min(twice, room);
-    carrier.repeated += taken;
-    twice -= taken;
+  const carriers = sortBy([bill, ...included], ({ document }) =>
+    Number(wasExported(cases.get(document.caseId), document)),
+  );
+  for (const carrier of carriers) {
+    if (!carrier.isFrozen && twice > 0) twice -= carrier.takeOff(twice, repeatedParts);
   }
-}
-
-function toDocument({ document, repeated }: Bill): Document {
-  const repeat: Part = { category: 'uncovered', amount: repeated, reason: 'earlierReceipt', item: '' };
-  return { ...document, parts: repeated > 0 ? [...ownParts(document), repeat] : ownParts(document) };
 }
 
 /** The tick that tells an interim bill from a final one is often not read. */

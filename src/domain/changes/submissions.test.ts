@@ -2,22 +2,22 @@ import { LedgerBuilder } from '../../../dev/seed/ledger-builder';
 import { estimateYear } from '../claims/estimate';
 import { rulesFor } from '../claims/plan-year';
 import { workOut } from '../claims/work-out';
+import { unmarkedExports } from '../report/choice';
 import { mergeCases, moveDocument } from './cases';
 import { deleteCase, deleteDocument, editDocument } from './documents';
-import { markReturned, markSubmitted, recordExport, reopenCase } from './submissions';
+import { markExportSubmitted, markReturned, markSubmitted, recordExport, reopenCase } from './submissions';
 
 let builder;
 beforeEach(() => (builder = new LedgerBuilder().rules({ deductiblePerCase: 10_000 })));
 
 const estimate = () => estimateYear(builder.ledger, 2025, '2025-06-01');
 const submit = ({ caseId }) => builder.apply(markSubmitted([caseId]));
-const exportCase = ({ caseId }) =>
-  builder.apply(recordExport(workOut(builder.ledger, [builder.ledger.cases.get(caseId)])));
+const exportAll = () => builder.apply(recordExport(workOut(builder.ledger, builder.ledger.cases.values())));
 
 describe('submitting', () => {
   test('freezes what the cover showed, whatever the rules become', () => {
     const document = builder.add({ patientPaid: 30_000 });
-    exportCase(document).rules({ deductiblePerCase: 25_000 });
+    exportAll().rules({ deductiblePerCase: 25_000 });
     submit(document).rules({ deductiblePerCase: 0 });
     expect(estimate()).toMatchObject({ submitted: 20_000, expected: 0 });
     builder.apply(reopenCase(document.caseId));
@@ -26,7 +26,7 @@ describe('submitting', () => {
 
   test('works a case out again if it has changed since its export', () => {
     const document = builder.add({ patientPaid: 30_000 });
-    exportCase(document).add({ patientPaid: 5_000 });
+    exportAll().add({ patientPaid: 5_000 });
     submit(document);
     expect(estimate().submitted).toBe(25_000);
   });
@@ -66,36 +66,48 @@ describe('submitting', () => {
   });
 });
 
-describe('a stay’s interim bill is claimed once', () => {
-  const interim = { patientPaid: 400_000, marks: { bill: 'interim', lastDay: '2025-03-14' } };
-  const final = {
-    patientPaid: 1_000_000,
-    marks: { bill: 'final', lastDay: '2025-03-20', alreadyPaid: 400_000 },
-  };
+describe('a PDF that is marked some time after it was made', () => {
+  let first, second;
+  beforeEach(() => {
+    first = builder.add({ patientPaid: 30_000 });
+    second = builder.add({ patientPaid: 50_000, treatmentDate: '2025-04-01' });
+    exportAll();
+  });
+  const markPdf = () => builder.apply(markExportSubmitted(unmarkedExports(builder.ledger)[0].caseIds));
 
-  test.each([
-    ['interim first', interim, final, false],
-    ['final first', final, interim, false],
-    ['with its tick unread', { ...interim, marks: { lastDay: '2025-03-14' } }, final, false],
-    ['interim first and submitted', interim, final, true],
-    ['final first and submitted', final, interim, true],
-  ])('%s', (_, first, second, isSubmitted) => {
-    const saved = builder.add(first);
-    if (isSubmitted) submit(saved);
-    builder.add(second);
-    expect(estimate()).toMatchObject({ paid: 1_400_000, excluded: 400_000, claim: 990_000 });
+  test('submits what it held, and leaves a receipt that came later to a supplement', () => {
+    const late = builder.add({ patientPaid: 5_000 });
+    builder.add({ type: 'prescription', patientPaid: 0 });
+    expect(unmarkedExports(builder.ledger)).toEqual([
+      { caseIds: [first.caseId, second.caseId], claim: 60_000 },
+    ]);
+    markPdf();
+    expect(estimate()).toMatchObject({ submitted: 60_000, expected: 5_000 });
+    expect(estimate().cases.filter((each) => !each.submitted)).toMatchObject([
+      { supplementOf: first.caseId, documents: [{ id: late.id }, { type: 'prescription' }] },
+    ]);
   });
 
-  test('but another bill for the same days is no interim bill', () => {
-    builder.add({ ...interim, marks: { lastDay: final.marks.lastDay } });
-    builder.add(final);
-    expect(estimate().excluded).toBe(0);
+  test('keeps a later paper with no amount in its case', () => {
+    builder.add({ type: 'prescription', patientPaid: 0 });
+    markPdf();
+    expect(estimate().cases.map((each) => each.status)).toEqual(['submitted', 'submitted']);
   });
 
-  test('and counts again in the final bill once it is deleted', () => {
-    builder.add(final);
-    builder.apply(deleteDocument(builder.add(interim).id));
-    expect(estimate()).toMatchObject({ excluded: 0, claim: 990_000 });
+  test('leaves open a case that has none of its papers any more', () => {
+    builder.add({ patientPaid: 15_000 });
+    builder.apply(deleteDocument(first.id));
+    markPdf();
+    expect(estimate()).toMatchObject({ submitted: 40_000, expected: 5_000 });
+    expect(estimate().cases[0].supplementOf).toBeNull();
+    expect(unmarkedExports(builder.ledger)).toEqual([]);
+  });
+
+  test('is one submission, even where an amount has been corrected since', () => {
+    builder.apply(editDocument(first.id, { ...first, patientPaid: 31_000 }));
+    markPdf();
+    expect(estimate()).toMatchObject({ submitted: 61_000, expected: 0 });
+    expect(builder.ledger.submissions.size).toBe(1);
   });
 });
 

@@ -1,17 +1,20 @@
 import { workOut, type WorkedCase } from '../claims/work-out';
 import type { CaseFigures } from '../claims/figures';
 import { groupBy } from '../collections';
-import type { Case } from '../model/case';
-import type { Ledger } from '../model/ledger';
+import { visitOf, wasExported, type Case } from '../model/case';
+import { documentsOf, type Ledger } from '../model/ledger';
 import { rowOf, withoutRows, withRows } from '../model/rows';
 import { inSequence, type Change } from './change';
 
 /** Remembers what a PDF's cover showed, so that marking its cases submitted freezes those very figures. */
 export function recordExport(shown: readonly WorkedCase[]): Change {
-  return (ledger, { newId }) => {
+  return (ledger, { now, newId }) => {
     const exportId = newId();
     const exported = shown
-      .map(({ id, figures }) => ({ ...rowOf(ledger.cases, id), exported: { exportId, figures } }))
+      .map(({ id, figures }) => ({
+        ...rowOf(ledger.cases, id),
+        exported: { exportId, at: now, claim: figures.claim, figures },
+      }))
       .filter((each) => !each.submitted);
     return { ...ledger, cases: withRows(ledger.cases, exported) };
   };
@@ -21,13 +24,68 @@ export function recordExport(shown: readonly WorkedCase[]): Change {
 export function markSubmitted(caseIds: readonly string[]): Change {
   return (ledger, context) => {
     const open = caseIds.map((id) => rowOf(ledger.cases, id)).filter((each) => !each.submitted);
-    const onCovers = open.flatMap(({ id, exported }) => (exported ? { id, ...exported } : []));
-    const byExport = [...groupBy(onCovers, (each) => each.exportId)];
-    const next = inSequence(byExport.map(([exportId, cases]) => freeze(exportId, cases)))(ledger, context);
+    const withoutPdf = context.newId();
+    const freezeAll = (cases: readonly (Case & { figures: CaseFigures })[]): Change => {
+      const bySubmission = groupBy(cases, (each) => each.exported?.exportId ?? withoutPdf);
+      return inSequence(Array.from(bySubmission, ([id, together]) => freeze(id, together)));
+    };
 
-    const rest = open.filter((each) => !each.exported);
-    return rest.length === 0 ? next : freeze(context.newId(), workOut(next, rest))(next, context);
+    const asOnCovers = open.flatMap((each) => {
+      const figures = coverFigures(ledger, each);
+      return figures ? { ...each, figures } : [];
+    });
+    const next = freezeAll(asOnCovers)(ledger, context);
+    const rest = open.filter((each) => !coverFigures(ledger, each));
+    return freezeAll(workOut(next, rest))(next, context);
   };
+}
+
+/** The PDF of these cases was sent. Receipts that were saved after it was made are still to be claimed. */
+export function markExportSubmitted(caseIds: readonly string[]): Change {
+  return (ledger, context) => {
+    const parted = inSequence(caseIds.map(setLateReceiptsApart))(ledger, context);
+    return markSubmitted(caseIds.filter((id) => rowOf(parted.cases, id).exported))(parted, context);
+  };
+}
+
+function setLateReceiptsApart(caseId: string): Change {
+  return (ledger, { now, newId }) => {
+    const sent = rowOf(ledger.cases, caseId);
+    if (!hasLateReceipt(ledger, sent)) return ledger;
+
+    const documents = documentsOf(ledger, caseId);
+    const late = documents.filter(
+      (each) => !wasExported(sent, rowOf(ledger.documents, each.continues ?? each.id)),
+    );
+    if (late.length === documents.length) return reopened(ledger, [sent]);
+
+    const supplement = {
+      ...sent,
+      id: newId(),
+      note: '',
+      supplementOf: visitOf(sent),
+      exported: null,
+      createdAt: now,
+    };
+    const moved = late.map((document) => ({ ...document, caseId: supplement.id }));
+    return {
+      ...ledger,
+      cases: withRows(ledger.cases, [supplement]),
+      documents: withRows(ledger.documents, moved),
+    };
+  };
+}
+
+function hasLateReceipt(ledger: Ledger, claimCase: Case): boolean {
+  return (
+    claimCase.exported !== null &&
+    documentsOf(ledger, claimCase.id).some((each) => each.patientPaid > 0 && !wasExported(claimCase, each))
+  );
+}
+
+/** Null where the case was never exported, or has changed since. */
+function coverFigures(ledger: Ledger, claimCase: Case): CaseFigures | null {
+  return hasLateReceipt(ledger, claimCase) ? null : (claimCase.exported?.figures ?? null);
 }
 
 function freeze(submissionId: string, cases: readonly { id: string; figures: CaseFigures }[]): Change {

@@ -9,11 +9,16 @@ export interface Case {
   note: string;
   /** The submitted case that this one adds late receipts to. The two share one deductible. */
   supplementOf: string | null;
-  /** What the cover of its last PDF showed. It is dropped when the case's money changes. */
-  exported: { exportId: string; figures: CaseFigures } | null;
+  /** What the cover of its last PDF showed. The figures are dropped when the money behind them changes. */
+  exported: { exportId: string; at: Instant; claim: number; figures: CaseFigures | null } | null;
   /** Its figures are frozen while this is set. */
   submitted: { submissionId: string; at: Instant; figures: CaseFigures } | null;
   createdAt: Instant;
+}
+
+/** Whether a document was already saved when its case's unmarked PDF was made. */
+export function wasExported(claimCase: Case | undefined, document: { createdAt: Instant }): boolean {
+  return document.createdAt < (claimCase?.exported?.at ?? -Infinity);
 }
 
 /** The id under which a case and its supplements share their deductible. */

@@ -17,7 +17,14 @@ export type UncoveredReason = 'excludedItem' | 'notPaid' | 'earlierReceipt';
 export type Part =
   | { category: 'upgradedRoom'; amount: number; roomDays: number }
   | { category: 'herbal'; amount: number }
-  | { category: 'uncovered'; amount: number; reason: UncoveredReason; item: string };
+  | {
+      category: 'uncovered';
+      amount: number;
+      reason: UncoveredReason;
+      item: string;
+      /** Only on a part that the app worked out from a stay's other bills: what it cut out of this bill's parts. */
+      cuts?: readonly Part[];
+    };
 
 /** What the user confirms in Review. */
 export interface DocumentFields {

@@ -31,6 +31,6 @@ export function unmarkedExports({ cases }: Ledger): { caseIds: string[]; claim: 
   const exported = [...cases.values()].flatMap(({ id, exported }) => (exported ? { id, ...exported } : []));
   return Array.from(groupBy(exported, (each) => each.exportId).values(), (same) => ({
     caseIds: same.map(({ id }) => id),
-    claim: sumBy(same, ({ figures }) => figures.claim),
+    claim: sumBy(same, ({ claim }) => claim),
   }));
 }

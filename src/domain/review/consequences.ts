@@ -1,6 +1,7 @@
 import { REHEARSAL } from '../changes/change';
 import { caseFor, casesOfSameDay } from '../changes/grouping';
-import { isStayBill, repeatedOf, settleStay } from '../changes/interim-bills';
+import { isStayBill, settleStay } from '../changes/interim-bills';
+import { repeatedOf } from '../changes/stay-bill';
 import { sumBy } from '../collections';
 import { visitOf } from '../model/case';
 import type { Document } from '../model/document';

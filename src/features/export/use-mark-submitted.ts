@@ -1,4 +1,4 @@
-import { markSubmitted } from '@/domain/changes/submissions';
+import { markExportSubmitted } from '@/domain/changes/submissions';
 import { exportText } from '@/i18n/export';
 import { useText } from '@/i18n/language';
 
@@ -8,5 +8,5 @@ export function useMarkSubmitted(): (caseIds: readonly string[]) => Promise<void
   const { ledger } = useApp();
   const text = useText(exportText);
   return (caseIds) =>
-    ledger.apply(markSubmitted(caseIds), { undoMessage: () => text.marked(caseIds.length) });
+    ledger.apply(markExportSubmitted(caseIds), { undoMessage: () => text.marked(caseIds.length) });
 }

@@ -2,7 +2,7 @@ import Split from 'lucide-react-native/icons/split';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Part } from '@/domain/model/document';
+import { withoutPart } from '@/domain/model/parts';
 import { restOf } from '@/domain/review/typed-fields';
 import { common } from '@/i18n/common';
 import { useText } from '@/i18n/language';
@@ -24,8 +24,6 @@ export function PartsField({ form: { paper, setParts } }: { form: DocumentForm }
   const nameOf = usePartName();
   const [editedIndex, setEditedIndex] = useState(-1);
   const edited = paper.parts[editedIndex];
-  const replace = (index: number, ...parts: Part[]): void =>
-    setParts(paper.parts.flatMap((part, at) => (at === index ? parts : part)));
 
   return (
     <Card gap="sm" role="group" aria-label={text.title}>
@@ -45,7 +43,7 @@ export function PartsField({ form: { paper, setParts } }: { form: DocumentForm }
             kind="secondary"
             label={undo}
             aria-label={text.undo(nameOf(part))}
-            onPress={() => replace(index)}
+            onPress={() => setParts(withoutPart(paper.parts, part))}
           />
         </Row>
       ))}
@@ -55,7 +53,7 @@ export function PartsField({ form: { paper, setParts } }: { form: DocumentForm }
         <PartSheet
           part={edited}
           left={restOf(paper) + edited.amount}
-          onDone={(part) => replace(editedIndex, part)}
+          onDone={(part) => setParts(paper.parts.map((each) => (each === edited ? part : each)))}
           onClose={() => setEditedIndex(-1)}
         />
       )}
