@@ -23,7 +23,13 @@ export function maskStateOf(page: Page, type: DocumentType): MaskState {
   return page.idRegions.some((region) => !region.dismissed) ? 'masked' : 'clear';
 }
 
-function mayHoldUnfoundNumber({ reading, idRegions }: Page, type: DocumentType): boolean {
+/** Whether the outlines have nothing more to show, and yet are no reason to call the page masked. */
+export function isLeftToTheEye(page: Page): boolean {
+  const isBare = page.idRegions.every((region) => region.dismissed);
+  return isBare || (mayHoldUnfoundNumber(page) && exposedRegions(page).length === 0);
+}
+
+function mayHoldUnfoundNumber({ reading, idRegions }: Page, type?: DocumentType): boolean {
   if (reading?.legibility !== 'legible') return true;
   const isExpected = [type, reading.fields.type.value].some((each) => TYPES_WITH_ID_NUMBER.includes(each));
   return isExpected && !idRegions.some((region) => region.kind === 'number' && !region.dismissed);

@@ -6,7 +6,7 @@ import { observer } from 'mobx-react-lite';
 import { Suspense, useMemo, useState, type ReactNode } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { exposedRegions } from '@/domain/masking/mask-state';
+import { exposedRegions, isLeftToTheEye } from '@/domain/masking/mask-state';
 import { coverRegions } from '@/domain/masking/strokes';
 import type { IdRegion, Page } from '@/domain/model/page';
 import { common } from '@/i18n/common';
@@ -50,12 +50,16 @@ function MaskEditor({ saved }: { saved: Page }): ReactNode {
 
   const page = useMemo(() => ({ ...saved, ...painting }), [saved, painting]);
   const exposed = useMemo(() => exposedRegions(page), [page]);
+  const asksForLook = useMemo(() => isLeftToTheEye(page), [page]);
   const hasEdits = painting.strokes !== saved.strokes || painting.idRegions !== saved.idRegions;
   const canClear = page.strokes.length > 0 || page.idRegions.some((region) => region.dismissed);
   const leave = useLeaveGuard(hasEdits);
 
   const save = async (): Promise<void> => {
-    await pages.update(page.id, { ...(hasEdits && painting), checkedByEye: true });
+    await pages.update(page.id, {
+      ...(hasEdits && painting),
+      checkedByEye: asksForLook || saved.checkedByEye,
+    });
     leave();
   };
 
@@ -94,7 +98,7 @@ function MaskEditor({ saved }: { saved: Page }): ReactNode {
     <Screen
       title={text.title}
       scroll={false}
-      pinned={<MaskStatus page={page} exposed={exposed} actions={actions} onFocus={setFocus} />}
+      pinned={<MaskStatus {...{ page, exposed, asksForLook, actions }} onFocus={setFocus} />}
       footer={footer}
     >
       {/* On iOS a stroke to the right would otherwise go back. */}

@@ -17,12 +17,13 @@ import type { PaintingActions } from './use-painting';
 interface MaskStatusProps {
   page: Page;
   exposed: readonly IdRegion[];
+  asksForLook: boolean;
   actions: PaintingActions;
   onFocus(region: IdRegion | null): void;
 }
 
 /** Whether an outlined region is still in sight, with the way to dismiss one that holds no number. */
-export function MaskStatus({ page, exposed, actions, onFocus }: MaskStatusProps): ReactNode {
+export function MaskStatus({ page, exposed, asksForLook, actions, onFocus }: MaskStatusProps): ReactNode {
   const text = useText(maskText);
   const dialog = useDialog();
 
@@ -45,10 +46,12 @@ export function MaskStatus({ page, exposed, actions, onFocus }: MaskStatusProps)
 
   return (
     <Row spread wrap gap="none" aria-live="polite" style={styles.status}>
-      {page.idRegions.some((region) => !region.dismissed) ? (
-        <MaskStateBadge state={exposed.length > 0 ? 'exposed' : 'masked'} />
+      {asksForLook ? (
+        <Text variant="label">
+          {page.idRegions.every((region) => region.dismissed) ? text.noneFound : text.mayBeMore}
+        </Text>
       ) : (
-        <Text variant="label">{text.noneFound}</Text>
+        <MaskStateBadge state={exposed.length > 0 ? 'exposed' : 'masked'} />
       )}
       {exposed.length > 0 && <Button small kind="plain" label={text.checkEach} onPress={askAboutEach} />}
     </Row>
