@@ -25,6 +25,7 @@ export const casesText = defineMessages({
     details: 'Details',
     laterPage: 'Later page',
     differs: { date: 'Date differs from case', patient: 'Patient differs from case' },
+    notOnPapers: { date: 'Papers show another date', patient: 'Papers show another patient' },
     move: 'Move',
   },
   ko: {
@@ -51,6 +52,7 @@ export const casesText = defineMessages({
     details: '자세히 보기',
     laterPage: '이어지는 장',
     differs: { date: '이 건과 날짜가 달라요', patient: '이 건과 환자가 달라요' },
+    notOnPapers: { date: '서류와 날짜가 달라요', patient: '서류와 환자가 달라요' },
     move: '옮기기',
   },
 });

@@ -35,6 +35,11 @@ export class ClaimsStore {
       () => ledger.current,
       (after, before) => this.noteArrival(before, after),
     );
+    // Another first month can leave the chosen year empty, as if its receipts were gone.
+    reaction(
+      () => ledger.current.settings.planYearStartMonth,
+      () => (this.chosenYear = null),
+    );
   }
 
   /** The plan year on show. Until one is chosen: this year, or while that is empty the latest with cases. */

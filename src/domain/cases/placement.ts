@@ -15,6 +15,14 @@ export function mismatchesOf(document: Document, claimCase: Case): Mismatch[] {
   return mismatches;
 }
 
+/** How a case differs from every one of its papers. Its cover would then give a day or a patient that none shows. */
+export function mismatchesOfAll(documents: readonly Document[], claimCase: Case): Mismatch[] {
+  const [first = [], ...others] = documents
+    .filter((document) => !document.continues)
+    .map((document) => mismatchesOf(document, claimCase));
+  return first.filter((mismatch) => others.every((each) => each.includes(mismatch)));
+}
+
 export function canSplitAll(caseDocuments: readonly Document[]): boolean {
   return caseDocuments.filter((document) => !document.continues).length > 1;
 }

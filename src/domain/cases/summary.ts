@@ -6,6 +6,7 @@ import { deadlineOf, urgencyOf, type Urgency } from '../deadlines/deadline';
 import type { Case } from '../model/case';
 import type { Document, DocumentType } from '../model/document';
 import { documentsByCase, type Ledger } from '../model/ledger';
+import { mismatchesOfAll, type Mismatch } from './placement';
 
 export type CaseStatus = 'draft' | 'ready' | 'submitted';
 
@@ -19,6 +20,7 @@ export interface CaseSummary extends WorkedCase {
   lacks: 'amount' | 'name' | null;
   /** Papers that the plan wants and the case does not have. They do not make it a draft. */
   missingPapers: WantedPaper[];
+  mismatches: Mismatch[];
   deadline: IsoDate | null;
   /** Null once the case is submitted, and while there is still plenty of time. */
   urgency: Urgency | null;
@@ -29,12 +31,13 @@ export function summarize(ledger: Ledger, worked: WorkedCase, today: IsoDate): C
   const institutions = institutionsOf(documents);
   const deadline = deadlineOf(ledger, worked);
   const known = { ...worked, institutions, deadline, status: statusOf(ledger, worked) };
-  if (worked.submitted) return { ...known, lacks: null, missingPapers: [], urgency: null };
+  if (worked.submitted) return { ...known, lacks: null, missingPapers: [], mismatches: [], urgency: null };
 
   return {
     ...known,
     lacks: lackOf(documents),
     missingPapers: missingPapersOf(ledger, worked),
+    mismatches: mismatchesOfAll(documents, worked),
     urgency: deadline === null ? null : urgencyOf(deadline, today, ledger.settings.reminderLeadDays),
   };
 }

@@ -28,7 +28,7 @@ const STATUS_LOOKS = {
 
 /** A case's status and all that needs the user's attention, for a row that wraps. */
 export function CaseBadges({ summary }: { summary: CaseSummary }): ReactNode {
-  const { status, lacks, missingPapers, supplementOf, documents } = summary;
+  const { status, lacks, missingPapers, mismatches, supplementOf, documents } = summary;
   const words = useText(terms);
   const text = useText(casesText);
   return (
@@ -39,6 +39,9 @@ export function CaseBadges({ summary }: { summary: CaseSummary }): ReactNode {
       {lacks && <Badge tone="warning" label={words.lacks[lacks]} />}
       {missingPapers.map((paper) => (
         <Badge key={paper} tone="warning" label={words.missingPaper[paper]} />
+      ))}
+      {mismatches.map((mismatch) => (
+        <Badge key={mismatch} tone="warning" label={text.notOnPapers[mismatch]} />
       ))}
       {status !== 'submitted' && <ExposureBadge documents={documents} />}
     </>
