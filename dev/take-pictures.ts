@@ -61,7 +61,7 @@ async function takePictures(browser: Browser, url: string, language: Language): 
   await save('money', [
     await shoot('/settings/rules'),
     await shoot('/', page.getByRole('button', { name: '221,600' })),
-    await shoot('/', page.getByRole('button', { name: '57,600' })),
+    await shoot('/search', page.getByRole('button', { name: '57,600' })),
     await shoot('/search'),
   ]);
 }

@@ -1,20 +1,15 @@
 // npm runs this before it packs the project or installs it from git, which both need the built app. It also
 // runs it after installing the checkout's own dependencies, which does not.
 import { execSync } from 'node:child_process';
-import { lstatSync, mkdirSync, unlinkSync } from 'node:fs';
-import { join } from 'node:path';
 
-const { env } = process;
-const isOwnInstall = ['ci', 'install'].includes(env.npm_command) && env.npm_config_local_prefix === process.cwd();
+const { npm_command: command, npm_config_global: isGlobal, npm_config_local_prefix: project } = process.env;
 
-if (!isOwnInstall) {
-  execSync('npm run -s --prefix . --global=false build', { stdio: 'inherit' });
-} else if (env.npm_config_global && process.cwd().includes('git-clone')) {
-  // A global install from git first links its temporary clone into place. The package would be unpacked
-  // through that link, and deleted with the clone.
-  const place = join(execSync('npm root --global', { encoding: 'utf8' }).trim(), env.npm_package_name);
-  if (lstatSync(place, { throwIfNoEntry: false })?.isSymbolicLink()) {
-    unlinkSync(place);
-    mkdirSync(place);
-  }
+if (command === 'pack') {
+  execSync('npm run -s build', { stdio: 'inherit' });
+} else if (isGlobal && process.cwd().includes('git-clone')) {
+  // It would link its temporary clone into place, and then delete it.
+  console.error('npm cannot install a built package globally from git. Leave out -g, or use npm pack.');
+  process.exitCode = 1;
+} else if (project !== process.cwd()) {
+  execSync('tsx scripts/build-web.ts', { stdio: 'inherit' });
 }
