@@ -17,6 +17,7 @@ const FILES = {
   'detector.onnx': join(PADDLE, 'ch_PP-OCRv4_det_infer.onnx'),
   'digits.onnx': join(PADDLE, 'ch_PP-OCRv4_rec_infer.onnx'),
   'digits.txt': join(PADDLE, 'ppocr_keys_v1.txt'),
+  'syllable-model.bin': '../src/platform/recognizer/browser/syllable-model.bin',
   'ort-wasm-simd-threaded.wasm': 'onnxruntime-web/ort-wasm-simd-threaded.wasm',
   'kor.traineddata.gz': '@tesseract.js-data/kor/4.0.0_best_int/kor.traineddata.gz',
   'tesseract.worker.js': 'tesseract.js/dist/worker.min.js',

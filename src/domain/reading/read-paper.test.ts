@@ -91,6 +91,13 @@ describe('legibility', () => {
     expect(fields.patientPaid.doubt).toBe('notFound');
   });
 
+  it('blames blur where the labels survive but the recognizer doubts nearly everything', () => {
+    const page = typedPage('진료비 계산서\n환자부담 총액 | 39,500\n진료기간\n상호');
+    const boxes = page.boxes.map((box) => ({ ...box, confidence: 0.3 }));
+    expect(read(page).legibility).toBe('legible');
+    expect(read({ ...page, boxes }).legibility).toBe('blurred');
+  });
+
   it('blames blur where large text is misread, and size where small text is', () => {
     expect(read(smudged).legibility).toBe('blurred');
     expect(read(RECUTS['at half the size'](smudged)).legibility).toBe('tooSmall');

@@ -12,16 +12,12 @@ export function judgeLegibility(sheet: Sheet, fields: FieldReadings): Legibility
   const { type, institutionName, treatmentDate, patientPaid } = fields;
   const doubts = [type, institutionName, treatmentDate, patientPaid].filter((field) => field.doubt).length;
   if (sheet.textHeight < SMALLEST_LEGIBLE_TEXT && doubts > 0) return 'tooSmall';
-  return sheet.quality === 'poor' && doubts > 1 && isGarbled(sheet) ? 'blurred' : 'legible';
+  return doubts > 1 && isGarbled(sheet) ? 'blurred' : 'legible';
 }
 
-/** A page with no known labels may just be another kind of paper. */
-function isGarbled({ labels, rows }: Sheet): boolean {
+function isGarbled({ labels, rows, quality }: Sheet): boolean {
   const pieces = rows.flatMap((row) => row.pieces);
-  const doubtful = pieces.filter((piece) => piece.isDoubtful);
-  return (
-    labels.some((label) => !label.isExact) ||
-    pieces.length < FEW_BOXES ||
-    doubtful.length > MOSTLY * pieces.length
-  );
+  if (pieces.filter((piece) => piece.isDoubtful).length > MOSTLY * pieces.length) return true;
+  // A page with no known labels may just be another kind of paper.
+  return quality === 'poor' && (labels.some((label) => !label.isExact) || pieces.length < FEW_BOXES);
 }

@@ -33,7 +33,7 @@ function letterCost(letters: string, a: number, b: number): number {
 }
 
 /** Recognizers mostly get just one letter of a syllable wrong, as in 충 for 총. */
-function misreadCost(printed: number, read: number): number {
+export function misreadCost(printed: number, read: number): number {
   if (!isSyllable(read)) return 1;
   const a = printed - FIRST_SYLLABLE;
   const b = read - FIRST_SYLLABLE;

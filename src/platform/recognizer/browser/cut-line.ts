@@ -23,7 +23,7 @@ const MARGIN = 6;
 const RIM = 3;
 
 /** Pixels of the photo to one of the strip. */
-const stepOf = (box: LineBox): number => box.height / (STRIP_HEIGHT - 2 * MARGIN);
+export const stepOf = (box: LineBox): number => box.height / (STRIP_HEIGHT - 2 * MARGIN);
 
 /** A line and its margin, level and at a fixed height, as it looks through a filter. */
 export function cutLine(photo: ColourImage, box: LineBox, filter: Filter): GreyImage {

@@ -2,6 +2,7 @@ import type { Size } from '@/domain/geometry';
 import type { GreyImage } from '@/domain/recognition';
 
 import type { Glyph } from './glyphs';
+import type { SyllableModel } from './syllable-model';
 
 /** Four bytes a pixel, as a canvas gives them. */
 export interface ColourImage extends Size {
@@ -18,4 +19,6 @@ export interface Models {
   readHangul(line: GreyImage): Promise<Glyph[]>;
   /** Sure of digits and Latin letters, but takes Hangul for Chinese or for nothing. */
   readDigits(line: GreyImage): Promise<Glyph[]>;
+  /** Sees one syllable at a time, so its slips are not Tesseract's. */
+  syllables: SyllableModel;
 }

@@ -1,5 +1,6 @@
 import { sortBy, sumBy } from '@/domain/collections';
 
+import type { Sight } from './find-syllables';
 import { isDigit, isHangul, weakest, type Glyph } from './glyphs';
 import type { Light } from './lights';
 import { FIRST_LOOK, LARGE_LOOK, type Show } from './looks';
@@ -9,12 +10,12 @@ import { holdsNumber, readNumber } from './read-number';
 
 export interface Cell {
   showIn(light: Light): Show;
+  sightIn(light: Light): Sight;
   hasColour(): boolean;
 }
 
-/** A first reading, with the way to show the same ink again. */
 interface Glance {
-  show: Show;
+  light: Light;
   glyphs: Glyph[];
 }
 
@@ -34,17 +35,15 @@ export async function readCell(models: Models, cell: Cell): Promise<Glyph[]> {
   const line = plain(FIRST_LOOK);
   if (line.width <= LONE_DIGIT_WIDTH) return models.readHangul(plain({ ...LARGE_LOOK, stretch: 1 }));
 
-  const first = { show: plain, glyphs: await models.readHangul(line) };
+  const first: Glance = { light: 'white', glyphs: await models.readHangul(line) };
   const mayBeStamped = isPhrase(first.glyphs) && isWorthAnotherLight(first.glyphs) && cell.hasColour();
   const glances = mayBeStamped ? await tryLights(models, cell, first) : [first];
-  const [{ show, glyphs } = first] = glances;
+  const [{ light, glyphs } = first] = glances;
+  const show = cell.showIn(light);
   if (holdsNumber(glyphs)) return readNumber(models, show, glyphs);
   if (!isPhrase(glyphs) || !glances.some((glance) => mayBeInstitution(glance.glyphs))) return glyphs;
-  return readName(
-    models,
-    show,
-    glances.map((glance) => glance.glyphs),
-  );
+  const readings = glances.map((glance) => glance.glyphs);
+  return readName(models, { show, sight: cell.sightIn(light) }, readings);
 }
 
 /** That of the weakest character. Around a number only its digits count. */
@@ -64,10 +63,10 @@ function isWorthAnotherLight(glyphs: readonly Glyph[]): boolean {
 
 /** The clearest reading, and then those that come close to it. */
 async function tryLights(models: Models, cell: Cell, first: Glance): Promise<Glance[]> {
-  const others = (['red', 'bleach', 'strongBleach'] as const).map(async (light) => {
-    const show = cell.showIn(light);
-    return { show, glyphs: await models.readHangul(show(FIRST_LOOK)) };
-  });
+  const others = (['red', 'bleach', 'strongBleach'] as const).map(async (light) => ({
+    light,
+    glyphs: await models.readHangul(cell.showIn(light)(FIRST_LOOK)),
+  }));
   const glances = sortBy([first, ...(await Promise.all(others))], (glance) => -clarityOf(glance));
   return glances.filter((glance) => clarityOf(glance) > clarityOf(glances[0] ?? first) - CLOSE);
 }

@@ -2,6 +2,7 @@ import type { TextBox } from '@/domain/recognition';
 
 import { cellsOf } from './cells';
 import { boxOfSpan } from './cut-line';
+import { findSyllables } from './find-syllables';
 import { SURE, textOf, type Glyph } from './glyphs';
 import { lightLine } from './lights';
 import { cornersOf, type LineBox } from './line-box';
@@ -29,6 +30,7 @@ export async function readLine(models: Models, image: ColourImage, box: LineBox)
   for (const span of cellsOf(inkIn('white'))) {
     const glyphs = await readCell(models, {
       hasColour,
+      sightIn: (light) => (syllables) => findSyllables(models.syllables, inkIn(light), span, syllables),
       showIn: (light) => (setting) => setLine(inkIn(light), span, setting),
     });
     const text = textOf(glyphs).replace(STRAY_STROKES, ' ').trim();

@@ -1,7 +1,9 @@
+import type { Sight } from './find-syllables';
 import { isHangul, respell, SURE, textOf, weakest, type Glyph } from './glyphs';
 import { FIRST_LOOK, LAST_LOOKS, SECOND_LOOKS, type Show } from './looks';
 import { mergeLatin, readInPieces } from './latin';
 import type { Models } from './models';
+import { withSecondOpinion } from './second-opinion';
 import type { Setting } from './set-line';
 import { vote } from './vote';
 
@@ -21,7 +23,11 @@ export function mayBeInstitution(glyphs: readonly Glyph[]): boolean {
 }
 
 /** No arithmetic can check a name, so several looks vote on each syllable. */
-export async function readName(models: Models, show: Show, first: Glyph[][]): Promise<Glyph[]> {
+export async function readName(
+  models: Models,
+  { show, sight }: { show: Show; sight: Sight },
+  first: Glyph[][],
+): Promise<Glyph[]> {
   const read = (looks: Setting[]): Promise<Glyph[][]> =>
     Promise.all(looks.map((look) => models.readHangul(show(look))));
   const readings = [...first, ...(await read(SECOND_LOOKS))];
@@ -30,5 +36,6 @@ export async function readName(models: Models, show: Show, first: Glyph[][]): Pr
   const name = vote(readings.map((reading) => respell(reading, '빚', '빛')));
   const mayHoldLatin =
     !IN_BRACKETS.test(textOf(name)) && readings.some((reading) => MAY_HOLD_LATIN.test(textOf(reading)));
-  return mayHoldLatin ? mergeLatin(name, await readInPieces(models, show(FIRST_LOOK))) : name;
+  const latin = mayHoldLatin ? await readInPieces(models, show(FIRST_LOOK)) : [];
+  return withSecondOpinion(mergeLatin(name, latin), sight);
 }

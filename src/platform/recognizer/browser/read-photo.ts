@@ -27,6 +27,8 @@ const LINES_AT_ONCE = 12;
 const TRIAL_LINES = 8;
 /** Width over height of a line long enough to show its way up, and short enough to be quick. */
 const TRIAL_SHAPE = 4.5;
+/** A page in another script is noise either way up, and is left as it lies. */
+const CLEAR_LEAD = { times: 1.2, plus: 2 };
 
 /** Finds the lines of a photo, any way up, and reads each by itself. */
 export async function readPhoto(models: Models, photo: Photo, signal: AbortSignal): Promise<TextBox[]> {
@@ -61,6 +63,9 @@ async function findTurn(models: Models, { image, lines }: Layout): Promise<Turn>
   };
   const [ahead, back] = await Promise.all([score(forwards), score(backwards)]);
   return uprightTurn(
-    (ahead >= back ? forwards : backwards).map((line) => ({ text: '-', corners: cornersOf(line) })),
+    (back < CLEAR_LEAD.times * ahead + CLEAR_LEAD.plus ? forwards : backwards).map((line) => ({
+      text: '-',
+      corners: cornersOf(line),
+    })),
   );
 }
