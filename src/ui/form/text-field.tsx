@@ -49,6 +49,7 @@ export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> 
   } = useController({ control, name });
   const colors = useColors();
   const [isFocused, setFocused] = useState(false);
+  const [unitWidth, setUnitWidth] = useState(0);
   const error = fieldState.error?.message;
   const box = useFieldBox({ error, warning, isFocused }) as TextStyle;
 
@@ -83,12 +84,16 @@ export function TextField<Form extends FieldValues>(props: TextFieldProps<Form> 
             large && styles.large,
             styles.input,
             input.multiline ? styles.multiline : styles.oneLine,
-            { color: colors.ink },
+            { color: colors.ink, paddingRight: space.lg + unitWidth },
           ]}
           {...input}
         />
         {unit && (
-          <Text color="inkSoft" style={styles.unit}>
+          <Text
+            color="inkSoft"
+            style={styles.unit}
+            onLayout={(event) => setUnitWidth(event.nativeEvent.layout.width)}
+          >
             {unit}
           </Text>
         )}
@@ -121,7 +126,7 @@ const styles = StyleSheet.create({
   input: { outlineWidth: 0, outlineStyle: 'solid' },
   large: { minHeight: 58 },
   frame: { justifyContent: 'center' },
-  unit: { position: 'absolute', right: space.lg, pointerEvents: 'none' },
+  unit: { position: 'absolute', right: space.lg, paddingLeft: space.sm, pointerEvents: 'none' },
   // iOS puts all of a line's extra height above the text of an input.
   oneLine: { lineHeight: undefined },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
