@@ -4,7 +4,10 @@ export const maskText = defineMessages({
   en: {
     title: 'Mask ID numbers',
     page: 'The page to paint on',
-    howTo: 'Paint with one finger, zoom with two. Only the painted copy goes into the PDF.',
+    howTo: {
+      title: 'How to mask',
+      message: 'Paint with one finger, zoom with two. Only the painted copy goes into the PDF.',
+    },
     noneFound: 'None found. Paint over any that you see.',
     mayBeMore: 'There may be more. Paint over any that you see.',
     brush: 'Brush size',
@@ -20,7 +23,10 @@ export const maskText = defineMessages({
   ko: {
     title: '주민번호 가리기',
     page: '가릴 서류',
-    howTo: '한 손가락으로 칠하고 두 손가락으로 확대해요. PDF에는 가린 사본만 들어가요.',
+    howTo: {
+      title: '가리는 방법',
+      message: '한 손가락으로 칠하고 두 손가락으로 확대해요. PDF에는 가린 사본만 들어가요.',
+    },
     noneFound: '찾은 번호가 없어요. 보이면 칠해 주세요.',
     mayBeMore: '못 찾은 번호가 있을 수 있어요. 보이면 칠해 주세요.',
     brush: '붓 크기',

@@ -1,5 +1,6 @@
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import Brush from 'lucide-react-native/icons/brush';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
@@ -20,7 +21,7 @@ import { Row } from '@/ui/layout';
 import { Spinner } from '@/ui/progress';
 import { Screen } from '@/ui/screen';
 import { Slider } from '@/ui/slider';
-import { Text } from '@/ui/text';
+import { useDialog } from '@/ui/use-dialog';
 
 import { PageFrame } from '../page/page-frame';
 import { usePage } from '../page/use-page';
@@ -44,6 +45,7 @@ function MaskEditor({ saved }: { saved: Page }): ReactNode {
   const text = useText(maskText);
   const { action } = useText(terms);
   const general = useText(common);
+  const dialog = useDialog();
   const [painting, actions, canUndo] = usePainting(saved);
   const [focus, setFocus] = useState<IdRegion | null>(null);
   const brushSize = useSharedValue(BRUSH.initial);
@@ -71,9 +73,6 @@ function MaskEditor({ saved }: { saved: Page }): ReactNode {
         <IconButton label={general.undo} icon={Undo2} disabled={!canUndo} onPress={actions.undo} />
         <IconButton label={text.clear} icon={Eraser} disabled={!canClear} onPress={actions.clear} />
       </Row>
-      <Text variant="caption" color="inkSoft" maxFontSizeMultiplier={1.4}>
-        {text.howTo}
-      </Text>
       <Row wrap>
         {saved.idRegions.length > 0 && (
           <Button
@@ -98,6 +97,13 @@ function MaskEditor({ saved }: { saved: Page }): ReactNode {
     <Screen
       title={text.title}
       scroll={false}
+      actions={
+        <IconButton
+          label={text.howTo.title}
+          icon={CircleQuestionMark}
+          onPress={() => dialog.tell(text.howTo)}
+        />
+      }
       pinned={<MaskStatus {...{ page, exposed, asksForLook, actions }} onFocus={setFocus} />}
       footer={footer}
     >
