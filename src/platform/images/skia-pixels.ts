@@ -1,9 +1,9 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import { Failure, type StorageFailure } from '@/domain/failure';
 import type { GreyImage } from '@/domain/recognition';
 
 import { skia } from '../skia';
+import { redraw, required } from '../skia/redraw';
 import { greyOf } from './pixels';
 
 export async function decodeToGrey(encoded: Uint8Array): Promise<GreyImage> {
@@ -24,25 +24,10 @@ export async function flattenToJpeg(encoded: Uint8Array, quality: number): Promi
 }
 
 async function onWhite<Result>(encoded: Uint8Array, task: (image: SkImage) => Result): Promise<Result> {
-  const { Skia } = await skia.load();
-  const held: { dispose(): void }[] = [];
-  const hold = <Native extends { dispose(): void }>(object: Native | null): Native => {
-    held.unshift(required(object));
-    return required(object);
+  const library = await skia.load();
+  const draw = (canvas: SkCanvas, image: SkImage): void => {
+    canvas.clear(library.Skia.Color('white'));
+    canvas.drawImage(image, 0, 0);
   };
-  try {
-    const image = hold(Skia.Image.MakeImageFromEncoded(hold(Skia.Data.fromBytes(encoded))));
-    const surface = hold(Skia.Surface.Make(image.width(), image.height()));
-    surface.getCanvas().clear(Skia.Color('white'));
-    surface.getCanvas().drawImage(image, 0, 0);
-    return task(hold(surface.makeImageSnapshot()));
-  } finally {
-    for (const object of held) object.dispose();
-  }
-}
-
-/** Skia answers null where it fails, whatever its types say. */
-function required<Value>(value: Value | null): Value {
-  if (!value) throw new Failure<StorageFailure>('imageUnreadable');
-  return value;
+  return redraw(library, encoded, draw, task);
 }
