@@ -52,6 +52,14 @@ test.each([
   expect(isOutlined(find(read), box('900101-1234567', 100, 100))).toBe(true);
 });
 
+test.each([
+  ['9088286700980', 0.72, 1],
+  ['9088286700980', 1, 0],
+  ['2025031000123', 0.72, 0],
+])('%s, no day of birth, at a confidence of %f gives %i regions', (text, confidence, regions) => {
+  expect(find({ ...box(text, 100, 100), confidence }).regions).toHaveLength(regions);
+});
+
 describe('a label whose number was not read', () => {
   test.each([
     '주민등록번호',
@@ -104,6 +112,7 @@ describe('a label whose number was not read', () => {
     '외래 사업자등록번호',
     '주민등록번호를 적지 않습니다',
     '주민등록번호 또는 전화번호',
+    '주민등록번호 -또는 전화번호',
   ])('%s is no such label', (text) => expect(find(box(text, 100, 100)).regions).toEqual([]));
 });
 

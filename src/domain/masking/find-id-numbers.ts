@@ -20,6 +20,9 @@ const STARTS_WITH_SECOND_HALF = /^\W?\s?\d[\d*]{6}/;
 /** In text heights: how far down the next line of a cell is, and how far along the next cell of a row. */
 const NEXT_LINE = 2;
 const NEXT_CELL = 10;
+/** A prescription's serial has as many, but starts with its year. */
+const THIRTEEN_DIGITS = /(?<!\d)(?!20[1-9])\d{6}[1-8]\d{6}(?!\d)/g;
+const SURE = 0.9;
 
 function numbersIn(runs: readonly Run[], today: IsoDate): Piece[][] {
   return runs.flatMap((run) => findIdNumberSpans(textOf(run), today).map((span) => piecesOf(run, span)));
@@ -41,14 +44,27 @@ function pairHalves(frames: readonly BoxFrame[]): Run[] {
     .flatMap((first) => seconds.filter((second) => follows(first, second)).map((second) => [first, second]));
 }
 
+/** An impossible day of birth rules nothing out where the recognizer is unsure of the digits. */
+function unsureNumbers(frame: BoxFrame): Piece[][] {
+  if ((frame.box.confidence ?? 1) >= SURE) return [];
+  return [...frame.text.matchAll(THIRTEEN_DIGITS)].map(({ 0: digits, index }) => [
+    { frame, start: index, end: index + digits.length },
+  ]);
+}
+
 function findNumbers(runs: readonly Run[], today: IsoDate): Piece[][] {
   const framesOf = (numbers: Piece[][]) => new Set(numbers.flat().map((piece) => piece.frame));
   const inLine = numbersIn(runs, today);
   const withTail = inLine.filter((pieces) => !ENDS_IN_FIRST_HALF.test(textIn(pieces)));
   const taken = framesOf(withTail);
-  const paired = numbersIn(pairHalves(runs.flat().filter((frame) => !taken.has(frame))), today);
+  const free = runs.flat().filter((frame) => !taken.has(frame));
+  const paired = numbersIn(pairHalves(free), today);
   const joined = framesOf(paired);
-  return [...inLine.filter((pieces) => !pieces.every(({ frame }) => joined.has(frame))), ...paired];
+  return [
+    ...inLine.filter((pieces) => !pieces.every(({ frame }) => joined.has(frame))),
+    ...paired,
+    ...free.flatMap(unsureNumbers),
+  ];
 }
 
 /** A number's pieces, and the room that its unread symbols take beside them. */

@@ -17,7 +17,7 @@ const BUDGETS = {
   외국인등록번호: 1, // a foreign resident's number
 };
 /** A particle, a comma, "and", "or" or a long run of words makes it part of a sentence in the small print. */
-const SENTENCE_GOES_ON = /^([를는가와의나로,]|\s?(및|또는|등을|등의)|( ?[가-힣]){14})/;
+const SENTENCE_GOES_ON = /^([를는가와의나로,]|[^가-힣\d]{0,3}(및|또는|등을|등의)|( ?[가-힣]){14})/;
 /** In text heights: how far down the second line of a wrapped label is. */
 const NEXT_LINE = [0.5, 2] as const;
 
