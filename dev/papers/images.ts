@@ -1,12 +1,12 @@
 import sharp, { type Sharp } from 'sharp';
 import { boundsOf, toFractions, type Point, type Rect, type Size } from '@/domain/geometry';
-import type { GreyImage } from '@/domain/recognition';
+import { cornersOfRect, type GreyImage } from '@/domain/recognition';
 import { drawSheet, type Bitmap } from './image/draw-sheet';
 import { expose } from './image/expose';
 import { randomPose } from './image/pose';
 import { makePaper, type Paper, type PaperKind, type PaperOptions } from './paper';
 import { Random } from './random';
-import { cornersOf, findText, placesOf } from './sheet';
+import { findText, placesOf } from './sheet';
 
 /** The rectangles are fractions of the image. */
 export interface PaperImage extends Size {
@@ -41,7 +41,7 @@ function load({ data, width, height }: Bitmap): Sharp {
 }
 
 function locate({ sheet, facts }: Paper, { width, height }: Size, toImage: (point: Point) => Point) {
-  const carry = (rect: Rect) => toFractions(boundsOf(cornersOf(rect).map(toImage)), { width, height });
+  const carry = (rect: Rect) => toFractions(boundsOf(cornersOfRect(rect).map(toImage)), { width, height });
   const numbers = facts.idNumber ? placesOf(sheet, facts.idNumber) : [];
   return {
     width,

@@ -1,5 +1,5 @@
 import { toPixels } from '@/domain/geometry';
-import type { RecognizedPage } from '@/domain/recognition';
+import { cornersOfRect, type RecognizedPage } from '@/domain/recognition';
 import { print } from './blocks';
 import { idNumber, makeFacts, type Facts, type Issuer } from './facts';
 import type { Form, Truth } from './forms/form';
@@ -9,7 +9,7 @@ import { prescription } from './forms/prescription';
 import { itemizedStatement, paymentCertificate } from './forms/statements';
 import * as strips from './forms/strips';
 import { Random } from './random';
-import { BLACK_INK, cornersOf, findText, type Sheet } from './sheet';
+import { BLACK_INK, findText, type Sheet } from './sheet';
 import { TYPEFACES } from './typefaces';
 
 interface Kind {
@@ -87,7 +87,7 @@ export function idealPage({ sheet }: Paper): RecognizedPage {
     height: sheet.height * PIXELS_PER_MM,
     boxes: findText(sheet, PHRASE).map((mark) => ({
       text: mark.text.replace(/ +/g, ' '),
-      corners: cornersOf(toPixels(mark, millimetre)),
+      corners: cornersOfRect(toPixels(mark, millimetre)),
     })),
   };
 }

@@ -1,5 +1,5 @@
 import type { Rect, Size } from '@/domain/geometry';
-import type { Corners } from '@/domain/recognition';
+import { cornersOfRect } from '@/domain/recognition';
 import { emsOf, type Typeface } from './typefaces';
 
 export const BLACK_INK = '#1c1c1c';
@@ -23,15 +23,6 @@ export interface Sheet extends Size {
   marks: readonly Mark[];
 }
 
-export function cornersOf({ x, y, width, height }: Rect): Corners {
-  return [
-    { x, y },
-    { x: x + width, y },
-    { x: x + width, y: y + height },
-    { x, y: y + height },
-  ];
-}
-
 /** Each match of a global pattern in the sheet's lines, as a mark of its own. */
 export function findText(sheet: Sheet, pattern: RegExp): TextMark[] {
   return sheet.marks.flatMap((mark) => {
@@ -51,7 +42,7 @@ export function placesOf(sheet: Sheet, text: string): TextMark[] {
 }
 
 export function contains(outer: Rect, inner: Rect): boolean {
-  return cornersOf(inner).every(
+  return cornersOfRect(inner).every(
     ({ x, y }) => x >= outer.x && y >= outer.y && x <= outer.x + outer.width && y <= outer.y + outer.height,
   );
 }

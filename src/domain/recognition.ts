@@ -66,7 +66,7 @@ function placeOf({ cornerPoints, frame }: PlacedText): Corners | undefined {
   return cornerPoints ?? (frame && cornersOfRect({ ...frame, x: frame.left, y: frame.top }));
 }
 
-function cornersOfRect({ x, y, width, height }: Rect): Corners {
+export function cornersOfRect({ x, y, width, height }: Rect): Corners {
   return [
     { x, y },
     { x: x + width, y },

@@ -1,6 +1,6 @@
 import { boundsOf, type Point, type Size } from '@/domain/geometry';
+import { cornersOfRect } from '@/domain/recognition';
 import type { Random } from '../random';
-import { cornersOf } from '../sheet';
 
 /** How a sheet lies in a photo: from its millimetres to the photo's pixels, and back. */
 export interface Pose {
@@ -31,7 +31,7 @@ export function randomPose(sheet: Size, photo: Size, roughness: number, random: 
     const depth = 1 + leanX * x + leanY * y;
     return { x: (x * cos - y * sin) / depth, y: (x * sin + y * cos) / depth };
   };
-  const outline = boundsOf(cornersOf({ ...sheet, x: 0, y: 0 }).map(project));
+  const outline = boundsOf(cornersOfRect({ ...sheet, x: 0, y: 0 }).map(project));
   const pixelsPerMm =
     random.between(0.86, 1) * Math.min(photo.width / outline.width, photo.height / outline.height);
   const centreX = photo.width / 2 - (outline.x + outline.width / 2) * pixelsPerMm;

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { assortedPaper } from '../../../dev/papers/assortment';
 import { idealPage, makePaper } from '../../../dev/papers/paper';
-import { contains, cornersOf, findText, placesOf } from '../../../dev/papers/sheet';
+import { contains, findText, placesOf } from '../../../dev/papers/sheet';
 import { groupBy, sortBy } from '../collections';
 import { boundsOf, toFractions } from '../geometry';
+import { cornersOfRect } from '../recognition';
 import { findIdNumbers } from './find-id-numbers';
 import examples from './id-number-examples.json';
 
@@ -12,7 +13,7 @@ const PAGE = { width: 4000, height: 4000 };
 
 const box = (text, x, y, width = 12 * text.length, height = 20) => ({
   text,
-  corners: cornersOf({ x, y, width, height }),
+  corners: cornersOfRect({ x, y, width, height }),
 });
 const find = (...boxes) => findIdNumbers({ ...PAGE, boxes }, TODAY);
 const textsOf = ({ redacted }) => redacted.boxes.map(({ text }) => text);
@@ -118,7 +119,7 @@ describe('a label whose number was not read', () => {
 
 describe('on generated papers', () => {
   const joinRow = (cells) => ({
-    ...boundsOf(cells.flatMap(cornersOf)),
+    ...boundsOf(cells.flatMap(cornersOfRect)),
     text: sortBy(cells, ({ x }) => x)
       .map(({ text }) => text)
       .join(' '),
@@ -134,7 +135,7 @@ describe('on generated papers', () => {
 
   function lay(rect, degrees) {
     const [cos, sin] = [Math.cos, Math.sin].map((of) => 10 * of((degrees * Math.PI) / 180));
-    const corners = cornersOf({ ...rect, x: rect.x - 130, y: rect.y - 130 });
+    const corners = cornersOfRect({ ...rect, x: rect.x - 130, y: rect.y - 130 });
     return {
       text: rect.text,
       corners: corners.map(({ x, y }) => ({ x: 2000 + x * cos - y * sin, y: 2000 + x * sin + y * cos })),
@@ -171,7 +172,9 @@ describe('on generated papers', () => {
       const paper = makePaper(kind);
       const [region] = findIdNumbers(idealPage(paper), TODAY).regions;
       const name = toFractions(placesOf(paper.sheet, paper.facts.patientName)[0], paper.sheet);
-      const hidden = cornersOf(name).filter((corner) => contains(region, { ...corner, width: 0, height: 0 }));
+      const hidden = cornersOfRect(name).filter((corner) =>
+        contains(region, { ...corner, width: 0, height: 0 }),
+      );
       expect(hidden).toEqual([]);
     },
   );
