@@ -5,8 +5,9 @@ import { isDigit, isHangul, weakest, type Glyph } from './glyphs';
 import type { Light } from './lights';
 import { FIRST_LOOK, LARGE_LOOK, type Show } from './looks';
 import type { Models } from './models';
-import { mayBeInstitution, readName } from './read-name';
+import { holdsName, mayBeInstitution, readName } from './read-name';
 import { holdsNumber, readNumber } from './read-number';
+import { withSecondOpinion } from './second-opinion';
 
 export interface Cell {
   showIn(light: Light): Show;
@@ -40,15 +41,18 @@ export async function readCell(models: Models, cell: Cell): Promise<Glyph[]> {
   const glances = mayBeStamped ? await tryLights(models, cell, first) : [first];
   const [{ light, glyphs } = first] = glances;
   const show = cell.showIn(light);
-  if (holdsNumber(glyphs)) return readNumber(models, show, glyphs);
+  if (holdsNumber(glyphs)) {
+    const merged = await readNumber(models, show, glyphs);
+    return holdsName(merged) ? withSecondOpinion(merged, cell.sightIn(light)) : merged;
+  }
   if (!isPhrase(glyphs) || !glances.some((glance) => mayBeInstitution(glance.glyphs))) return glyphs;
   const readings = glances.map((glance) => glance.glyphs);
   return readName(models, { show, sight: cell.sightIn(light) }, readings);
 }
 
-/** That of the weakest character. Around a number only its digits count. */
+/** That of the weakest character. Around a number only its digits count, unless a name stands with it. */
 export function confidenceOf(glyphs: readonly Glyph[]): number {
-  return weakest(glyphs, holdsNumber(glyphs) ? /\d/ : /[\w가-힣]/);
+  return weakest(glyphs, holdsNumber(glyphs) && !holdsName(glyphs) ? /\d/ : /[\w가-힣]/);
 }
 
 function isPhrase(glyphs: readonly Glyph[]): boolean {

@@ -22,6 +22,11 @@ export function mayBeInstitution(glyphs: readonly Glyph[]): boolean {
   return syllables.length >= 3 && INSTITUTION.test(syllables) && !STOCK_PHRASE.test(syllables);
 }
 
+/** Stricter, for a line with figures, where 원 is mostly won. A telephone number often follows a name. */
+export function holdsName(glyphs: readonly Glyph[]): boolean {
+  return /[의병][원뭔]|약국|[치내외]과/.test(textOf(glyphs.filter(isHangul)));
+}
+
 /** No arithmetic can check a name, so several looks vote on each syllable. */
 export async function readName(
   models: Models,

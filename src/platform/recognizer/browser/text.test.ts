@@ -38,6 +38,12 @@ test.each([
   expect(outcomeOf(mergeDigits(read(hangul), read(digits)))).toEqual(outcome);
 });
 
+test('an unsure syllable beside a number counts only where it is part of a name', () => {
+  const number = read(' 02-123-4567');
+  expect(outcomeOf([...read('전화', 0.4), ...number])[1]).toBe('sure');
+  expect(outcomeOf([...read('새봄약국', 0.4), ...number])[1]).toBe('in doubt');
+});
+
 test('a digit that both models only guess stays in doubt', () => {
   expect(outcomeOf(mergeDigits(read('39,200', 0.5), read('39,200', 0.5)))).toEqual(['39,200', 'in doubt']);
 });
