@@ -54,7 +54,7 @@ test.each([
 });
 
 test.each([
-  ['9088286700980', 0.72, 1],
+  ['9088286700980', 0.97, 1],
   ['9088286700980', 1, 0],
   ['2025031000123', 0.72, 0],
 ])('%s, no day of birth, at a confidence of %f gives %i regions', (text, confidence, regions) => {

@@ -22,7 +22,7 @@ const NEXT_LINE = 2;
 const NEXT_CELL = 10;
 /** A prescription's serial has as many, but starts with its year. */
 const THIRTEEN_DIGITS = /(?<!\d)(?!20[1-9])\d{6}[1-8]\d{6}(?!\d)/g;
-const SURE = 0.9;
+const SURE = 0.99;
 
 function numbersIn(runs: readonly Run[], today: IsoDate): Piece[][] {
   return runs.flatMap((run) => findIdNumberSpans(textOf(run), today).map((span) => piecesOf(run, span)));
