@@ -6,6 +6,8 @@ const RECOGNIZER_ADAPTER = /src.platform.recognizer.index(\.web)?\.ts$/;
 const config = getDefaultConfig(__dirname);
 // The browser's SQLite, and pdf.js's decoders, character maps and fonts.
 config.resolver.assetExts.push('wasm', 'bcmap', 'pfb');
+// All checkouts on a machine share Metro's cache, and a DOM component is cached with its full path.
+config.cacheVersion = __dirname;
 
 const file = (path) => ({ type: 'sourceFile', filePath: require.resolve(path) });
 
