@@ -26,8 +26,18 @@ module.exports = defineConfig([
   {
     rules: { eqeqeq: 'error', 'import/no-named-as-default-member': 'off', 'import/namespace': 'off' },
   },
-  { files: ['*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
-  { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ['*.js', '**/*.mjs'],
+    languageOptions: { globals: globals.node },
+    // These run in Node, where nothing inlines the environment.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    files: TESTS,
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // Playwright reads a fixture's needs from that pattern.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
