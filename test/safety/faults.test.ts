@@ -1,4 +1,6 @@
 // Fails, and then kills, each file and database step of each action in turn.
+import { Platform } from 'react-native';
+
 import { mergeCases, moveDocument } from '@/domain/changes/cases';
 import { deleteCase } from '@/domain/changes/documents';
 import { restoreBackup } from '@/jobs/backup/restore-backup';
@@ -40,9 +42,12 @@ beforeAll(async () => {
 
 const whileStopped = (work) => (app) => quit(app).then(work);
 
+/** iOS also deletes the copy that the document picker leaves in the app's Inbox directory. */
+const IMPORT_STEP_COUNT = Platform.select({ ios: 13, android: 12 });
+
 /** With the number of steps that each takes, which docs/storage.md gives too. */
 const ACTIONS = [
-  ['import', 12, async (app) => expect(await importPhoto(app)).toEqual([])],
+  ['import', IMPORT_STEP_COUNT, async (app) => expect(await importPhoto(app)).toEqual([])],
   [
     'crop',
     11,
