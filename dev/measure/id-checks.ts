@@ -1,7 +1,7 @@
-import { boundsOf, toFractions, type Rect } from '@/domain/geometry';
+import { boundsOf, containsRect, toFractions, type Rect } from '@/domain/geometry';
 
 import type { PaperImage } from '../papers/images';
-import { contains, overlaps } from '../papers/sheet';
+import { overlaps } from '../papers/sheet';
 import type { ScannedImage } from '../read/page';
 import type { Check } from './tally';
 
@@ -28,7 +28,7 @@ function textAt(places: readonly Rect[], { page }: ScannedImage): string {
 }
 
 export function checkOutlines(photo: PaperImage, scanned: ScannedImage): [number: Check, ...others: Check[]] {
-  const isOutlined = (place: Rect) => scanned.idRegions.some((region) => contains(region, place));
+  const isOutlined = (rect: Rect) => scanned.idRegions.some((region) => containsRect(region, rect));
   const fault = `the number was read as "${textAt(photo.idDigits.map(centreOf), scanned)}"`;
   return [
     { bar: BARS.numbers, holds: photo.idDigits.length > 0 && photo.idDigits.every(isOutlined), fault },

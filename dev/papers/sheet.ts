@@ -1,5 +1,4 @@
 import type { Rect, Size } from '@/domain/geometry';
-import { cornersOfRect } from '@/domain/recognition';
 import { emsOf, type Typeface } from './typefaces';
 
 export const BLACK_INK = '#1c1c1c';
@@ -39,12 +38,6 @@ export function findText(sheet: Sheet, pattern: RegExp): TextMark[] {
 
 export function placesOf(sheet: Sheet, text: string): TextMark[] {
   return findText(sheet, new RegExp(text.replace(/[^\p{L}\d]/gu, '\\$&'), 'g'));
-}
-
-export function contains(outer: Rect, inner: Rect): boolean {
-  return cornersOfRect(inner).every(
-    ({ x, y }) => x >= outer.x && y >= outer.y && x <= outer.x + outer.width && y <= outer.y + outer.height,
-  );
 }
 
 export function overlaps(a: Rect, b: Rect): boolean {

@@ -26,6 +26,15 @@ export function boundsOf(points: readonly Point[]): Rect {
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
 
+export function containsRect(outer: Rect, inner: Rect): boolean {
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height
+  );
+}
+
 /** A rectangle in pixels as fractions of its image, cut off at the image's edges. */
 export function toFractions(rect: Rect, image: Size): Rect {
   const x = clamp(rect.x / image.width, 0, 1);

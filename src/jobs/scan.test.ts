@@ -1,10 +1,13 @@
+import { containsRect, toPixels } from '@/domain/geometry';
 import { isSameImage } from '@/domain/image-hash';
 import { turnBack, turnPage } from '@/domain/orientation';
-import { boxesOf } from '@/domain/recognition';
+import { boxesOf, cornersOfRect } from '@/domain/recognition';
 import { images } from '@/platform/images';
 import { recognizer } from '@/platform/recognizer';
 
 import fixtures from '../../dev/fixture-recognizer/fixtures.json';
+import { scan as renderPaper } from '../../dev/papers/images';
+import { makePaper } from '../../dev/papers/paper';
 import { disk } from '../../test/native/disk.fake';
 import { mlKit } from '../../test/native/ml-kit.fake';
 import { darkCornerOf, markedImage } from '../../test/support/marked-image';
@@ -59,4 +62,41 @@ test('a cancelled scan is not taken for a page without text', async () => {
   const controller = new AbortController();
   controller.abort();
   await expect(scanLying(0, controller.signal)).rejects.toMatchObject({ code: 'cancelled' });
+});
+
+describe('a 2D code pattern', () => {
+  const createTextBox = (text, x, y, width) => ({
+    text,
+    corners: cornersOfRect({ x, y, width, height: 20 }),
+  });
+  let image, codeRect;
+
+  beforeAll(async () => {
+    image = await renderPaper(makePaper('prescription'), { longSide: 1400 });
+    codeRect = toPixels(image.codes[0], image);
+  });
+
+  /** Scans `image` as if its only text were `title` and a total in the code's column, at `amountY`. */
+  async function isCodeOutlined({ title, amountY }) {
+    disk.write(URI, image.jpeg);
+    mlKit.sees = () => [
+      createTextBox(title, 300, 20, 200),
+      createTextBox('합계', codeRect.x - 100, amountY, 40),
+      createTextBox('12,300원', codeRect.x + 5, amountY, 60),
+    ];
+    const { idRegions } = await scanImage({ images, recognizer }, { ...image, uri: URI }, OPTIONS);
+    return idRegions.some((region) => containsRect(region, image.codes[0]));
+  }
+
+  test('is outlined on a page of doubtful type', async () => {
+    expect(await isCodeOutlined({ title: '매출전표', amountY: 700 })).toBe(true);
+  });
+
+  test('is not outlined on a page of doubtful type when it contains the amount', async () => {
+    expect(await isCodeOutlined({ title: '매출전표', amountY: codeRect.y + 20 })).toBe(false);
+  });
+
+  test('is outlined on a prescription even when it contains an amount', async () => {
+    expect(await isCodeOutlined({ title: '처방전', amountY: codeRect.y + 20 })).toBe(true);
+  });
 });

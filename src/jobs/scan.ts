@@ -1,5 +1,5 @@
 import { Failure } from '@/domain/failure';
-import type { Size, Turn } from '@/domain/geometry';
+import { containsRect, type Size, type Turn } from '@/domain/geometry';
 import { imageHash } from '@/domain/image-hash';
 import { CODE_SEARCH_PIXELS, findCodes } from '@/domain/masking/find-codes';
 import { findIdNumbers } from '@/domain/masking/find-id-numbers';
@@ -7,7 +7,7 @@ import type { IdRegion } from '@/domain/model/page';
 import { turnGrey, turnPage, uprightTurn } from '@/domain/orientation';
 import { readPaper, type ReadingOptions } from '@/domain/reading/read-paper';
 import type { Reading } from '@/domain/reading/reading';
-import type { RecognizedPage } from '@/domain/recognition';
+import type { GreyImage, RecognizedPage } from '@/domain/recognition';
 import type { ImageEdit, Images, Jpeg } from '@/platform/images/types';
 import type { Recognizer } from '@/platform/recognizer/types';
 
@@ -63,7 +63,7 @@ export async function scanImage(
   const grey = turnGrey(asTaken, turn);
   return {
     ...findings,
-    idRegions: mayBePrescription(findings) ? [...idRegions, ...findCodes(grey)] : idRegions,
+    idRegions: [...idRegions, ...findCodeRegions(grey, findings)],
     upright: turn === 0 ? null : await prepareImage({ images }, uri, { turn }),
     imageHash: imageHash(grey),
   };
@@ -74,6 +74,17 @@ export function scanText(page: RecognizedPage, options: ReadingOptions): Finding
   const turn = uprightTurn(page.boxes);
   const { regions, redacted } = findIdNumbers(turnPage(page, turn), options.today);
   return { reading: readPaper(redacted, options), idRegions: regions, turn };
+}
+
+/**
+ * Bold text and wood grain can match as a 2D code. A match that contains a recognized amount is dropped as a
+ * false positive, so that "Cover all" does not mask the amount. The reader returns no amount for a prescription.
+ */
+function findCodeRegions(image: GreyImage, findings: Findings): IdRegion[] {
+  if (!mayBePrescription(findings)) return [];
+  const { patientPaid } = findings.reading.fields;
+  const amountRects = [patientPaid, ...patientPaid.candidates].flatMap(({ where }) => where ?? []);
+  return findCodes(image).filter((region) => !amountRects.some((rect) => containsRect(region, rect)));
 }
 
 /** A prescription's 2D code can hold the ID number. A receipt's is an advertisement. */

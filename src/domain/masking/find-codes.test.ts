@@ -1,14 +1,14 @@
 import sharp from 'sharp';
 import { photograph, scan, toGrey } from '../../../dev/papers/images';
 import { makePaper } from '../../../dev/papers/paper';
-import { contains } from '../../../dev/papers/sheet';
+import { containsRect } from '../geometry';
 import { CODE_SEARCH_PIXELS, findCodes } from './find-codes';
 
 const codesIn = async (jpeg) => findCodes(await toGrey(jpeg, CODE_SEARCH_PIXELS));
 
 function expectOutlined(regions, code) {
   expect(regions).toEqual([expect.objectContaining({ kind: 'code', dismissed: false })]);
-  expect(contains(regions[0], code)).toBe(true);
+  expect(containsRect(regions[0], code)).toBe(true);
   expect(regions[0].width).toBeLessThan(1.7 * code.width);
 }
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { assortedPaper } from '../../../dev/papers/assortment';
 import { idealPage, makePaper } from '../../../dev/papers/paper';
-import { contains, findText, placesOf } from '../../../dev/papers/sheet';
+import { findText, placesOf } from '../../../dev/papers/sheet';
 import { groupBy, sortBy } from '../collections';
-import { boundsOf, toFractions } from '../geometry';
+import { boundsOf, containsRect, toFractions } from '../geometry';
 import { cornersOfRect } from '../recognition';
 import { findIdNumbers } from './find-id-numbers';
 import examples from './id-number-examples.json';
@@ -18,7 +18,7 @@ const box = (text, x, y, width = 12 * text.length, height = 20) => ({
 const find = (...boxes) => findIdNumbers({ ...PAGE, boxes }, TODAY);
 const textsOf = ({ redacted }) => redacted.boxes.map(({ text }) => text);
 const isOutlined = ({ regions }, { corners }) =>
-  regions.some((region) => contains(region, toFractions(boundsOf(corners), PAGE)));
+  regions.some((region) => containsRect(region, toFractions(boundsOf(corners), PAGE)));
 
 describe.each(examples)('"$line"', ({ line, regions }) => {
   test(`has ${regions}, as one box and as words`, () => {
@@ -173,7 +173,7 @@ describe('on generated papers', () => {
       const [region] = findIdNumbers(idealPage(paper), TODAY).regions;
       const name = toFractions(placesOf(paper.sheet, paper.facts.patientName)[0], paper.sheet);
       const hidden = cornersOfRect(name).filter((corner) =>
-        contains(region, { ...corner, width: 0, height: 0 }),
+        containsRect(region, { ...corner, width: 0, height: 0 }),
       );
       expect(hidden).toEqual([]);
     },
