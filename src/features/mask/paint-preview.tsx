@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
@@ -24,15 +24,11 @@ interface PaintPreviewProps extends Fit {
 /** The paint over a zoomed page. The stroke under the finger has a canvas of its own, so only it is redrawn. */
 export function PaintPreview(props: PaintPreviewProps): ReactNode {
   const { skia, frame, fitted, strokes } = props;
-  const { Canvas, Group, Path, Picture } = skia;
+  const { Canvas, Group, Path } = skia;
   const { width, height } = props.image;
   const { stroke, isDown } = props.brush;
   const { view } = props.zoom;
 
-  const finished = useMemo(
-    () => skia.createPicture((canvas) => drawStrokes(skia, canvas, strokes, { width, height })),
-    [skia, strokes, width, height],
-  );
   // A finished stroke stays on its own canvas until it is among the others, or it would blink.
   useEffect(() => {
     if (!isDown.get()) stroke.set(NO_STROKE);
@@ -58,11 +54,16 @@ export function PaintPreview(props: PaintPreviewProps): ReactNode {
   );
   return (
     <>
-      {onPage(<Picture picture={finished} />)}
+      {onPage(
+        strokes.map((finished, index) => (
+          <FinishedStroke key={index} skia={skia} stroke={finished} width={width} height={height} />
+        )),
+      )}
       {onPage(
         <Path
           path={path}
           color={onPaper.paint}
+          antiAlias={false}
           style="stroke"
           strokeWidth={strokeWidth}
           strokeCap="round"
@@ -72,3 +73,22 @@ export function PaintPreview(props: PaintPreviewProps): ReactNode {
     </>
   );
 }
+
+interface FinishedStrokeProps extends Size {
+  skia: SkiaModule;
+  stroke: MaskStroke;
+}
+
+/** Records `stroke` once, so that adding a stroke does not rebuild the paths of all the others. */
+const FinishedStroke = memo(function FinishedStroke({
+  skia,
+  stroke,
+  width,
+  height,
+}: FinishedStrokeProps): ReactNode {
+  const picture = useMemo(
+    () => skia.createPicture((canvas) => drawStrokes(skia, canvas, [stroke], { width, height })),
+    [skia, stroke, width, height],
+  );
+  return <skia.Picture picture={picture} />;
+});
