@@ -1,7 +1,8 @@
 // A page cannot get at the browser's own PDF printer, so each sheet becomes an image.
 import type { PDFDocument } from '@cantoo/pdf-lib';
-import { domToJpeg } from 'modern-screenshot';
+import { domToJpeg, type Options as ScreenshotOptions } from 'modern-screenshot';
 
+import { unique } from '@/domain/collections';
 import { A4_POINTS } from '@/domain/report/page-layout';
 
 import { A4_PIXELS, FONT_LINK, FONT_STYLESHEET, onPaper } from './paper';
@@ -53,11 +54,19 @@ async function inlineFontsInUse(paper: Document): Promise<string> {
   return (await Promise.all(inlined)).join('\n');
 }
 
-async function addPage(pdf: PDFDocument, page: Element, fontFaces: string): Promise<void> {
+/** By default, modern-screenshot copies every computed property of every node, which blocks the main thread. */
+function getDeclaredStyleProperties(frameDocument: Document): string[] {
+  const styleElements = [...frameDocument.querySelectorAll('style')];
+  const rules = styleElements.flatMap(({ sheet }) => [...(sheet?.cssRules ?? [])]) as CSSStyleRule[];
+  // The cloned page is taller than the original, so an element positioned by `bottom` needs its computed `top`.
+  return unique(['top', ...rules.flatMap(({ style }) => [...style])]);
+}
+
+async function addPage(pdf: PDFDocument, page: Element, options: ScreenshotOptions): Promise<void> {
   // A section that came out too high is scaled down, so that none of it is cut off.
   const height = Math.max(A4_PIXELS.height, page.scrollHeight);
   const width = (A4_POINTS.width * A4_PIXELS.height) / height;
-  const photo = await pdf.embedJpg(await domToJpeg(page, { ...PHOTO, height, font: { cssText: fontFaces } }));
+  const photo = await pdf.embedJpg(await domToJpeg(page, { ...PHOTO, ...options, height }));
   pdf
     .addPage([A4_POINTS.width, A4_POINTS.height])
     .drawImage(photo, { x: (A4_POINTS.width - width) / 2, width, height: A4_POINTS.height });
@@ -67,10 +76,13 @@ export async function photographPages(html: string): Promise<Uint8Array<ArrayBuf
   const frame = document.createElement('iframe');
   try {
     const paper = await layOut(frame, html);
-    const fontFaces = await inlineFontsInUse(paper);
+    const options = {
+      font: { cssText: await inlineFontsInUse(paper) },
+      includeStyleProperties: getDeclaredStyleProperties(paper),
+    };
     const { PDFDocument } = await loadPdfLib();
     const pdf = await PDFDocument.create({ updateMetadata: false });
-    for (const page of paper.querySelectorAll('section.page')) await addPage(pdf, page, fontFaces);
+    for (const page of paper.querySelectorAll('section.page')) await addPage(pdf, page, options);
     return new Uint8Array(await pdf.save());
   } finally {
     frame.remove();
