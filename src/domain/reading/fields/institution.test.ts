@@ -90,6 +90,28 @@ it('takes a clear copy of a name that is smudged at its label', () => {
   expect(nameOf(unsureOf('솔대음병원', table)).value).toBe('솔내음병원');
 });
 
+it('flags a name whose copy in the address differs by one syllable', () => {
+  const address = '물빛로 12, 3층 솔내음병원';
+  const page = unsureOf(address, hospitalReceipt({ issuer: '상호 | 솔대음병원', foot: address }));
+  expect(nameOf(page).doubt).toBe('severalCandidates');
+});
+
+describe("a low-confidence name that starts like the owner's", () => {
+  const createPage = (name, ownerName) =>
+    unsureOf(name, `${hospitalReceipt({ issuer: `상호 | ${name}` })} | 대표자 | ${ownerName}`);
+
+  it('is corrected when one letter differs', () => {
+    expect(nameOf(createPage('한도윤내과', '한도운'))).toMatchObject({
+      value: '한도운내과',
+      doubt: 'hardToRead',
+    });
+  });
+
+  it('is unchanged when a whole syllable differs', () => {
+    expect(nameOf(createPage('한도윤내과', '한도석')).value).toBe('한도윤내과');
+  });
+});
+
 it('takes the pharmacy from a medicine bag, not the prescribing clinic or the slogan', () => {
   const { fields } = read(`약제비 계산서·영수증 | [병·의원 처방조제약국]
     처방전발행기관 : 솔내음내과의원

@@ -3,10 +3,11 @@ import type { InstitutionKind } from '../../model/document';
 import { linesApart } from '../layout/spot';
 import { endsLikeName, isPharmacyName } from '../names/endings';
 import { findNames, type Name } from '../names/find-names';
-import { looksMisread, unconfirmedPart, withCommonWords } from '../names/spelling';
+import { correctOwnerPrefix, looksMisread, unconfirmedPart, withCommonWords } from '../names/spelling';
 import { withLatinInitial } from '../names/tidy';
 import type { Doubt, FieldReading } from '../reading';
 import type { Sheet } from '../sheet';
+import type { Cell } from '../text/cells';
 import { alignWord, syllablesOf } from '../text/hangul';
 import type { Form } from './form';
 import { judged, type Verdict } from './verdict';
@@ -27,10 +28,13 @@ export function readName(sheet: Sheet, form: Form): Verdict<string> {
   const [best] = ranked;
   if (!best) return { doubt: 'notFound', others: [] };
   const verdict = { chosen: best, doubt: doubtOf(best, names), others: ranked };
-  const unconfirmed = unconfirmedPart(best.value, textAround(sheet, best));
+  const nearbyCells = findNearbyCells(sheet, best);
+  const unconfirmed = unconfirmedPart(best.value, nearbyCells.map((cell) => cell.value).join());
   if (copiesOf(best, names) > 0 || unconfirmed.trim() === '') return verdict;
 
-  const guess = { ...best, value: withLatinInitial(withCommonWords(best.value, unconfirmed)) };
+  const confidentTexts = nearbyCells.filter((cell) => !cell.isDoubtful).map((cell) => cell.value);
+  const corrected = withLatinInitial(withCommonWords(best.value, unconfirmed));
+  const guess = { ...best, value: correctOwnerPrefix(corrected, confidentTexts) };
   if (!isClear(best)) return { ...verdict, chosen: guess, doubt: 'hardToRead' };
   // Where the recognizer does not say how sure it is, its slips on the labels show how far to trust it.
   const isTrusted = sheet.hasConfidence
@@ -66,17 +70,23 @@ function resembles(a: Name, b: Name): boolean {
   return first !== second && first.length === second.length && alignWord(first, second, 0, 1) !== null;
 }
 
-function textAround(sheet: Sheet, name: Name): string {
+/** Whether `other` ends with `name` except for one syllable. `other` may have a prefix, such as an address. */
+function isConflictingCopy(name: Name, other: Name): boolean {
+  const suffix = syllablesOf(other.value).slice(-syllablesOf(name.value).length);
+  return resembles(name, { ...other, value: suffix });
+}
+
+function findNearbyCells(sheet: Sheet, name: Name): Cell[] {
   return sheet.cells
     .filter((cell) => linesApart(name, cell) < LINES_AROUND && !name.value.endsWith(cell.value))
-    .filter((cell) => cell.row !== name.row || cell.start !== name.start)
-    .map((cell) => cell.value)
-    .join();
+    .filter((cell) => cell.row !== name.row || cell.start !== name.start);
 }
 
 function doubtOf(name: Name, all: readonly Name[]): Doubt | null {
   if (!name.endsWell || name.mending > SLIGHT_MENDING) return 'hardToRead';
   if (all.some((other) => isClear(other) && resembles(name, other))) return 'severalCandidates';
+  if (copiesOf(name, all) === 0 && all.some((other) => isConflictingCopy(name, other)))
+    return 'severalCandidates';
   if (name.isInPlace) return null;
   return all.some((other) => other.endsWell && other.value !== name.value) ? 'severalCandidates' : 'noLabel';
 }

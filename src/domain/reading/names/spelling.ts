@@ -2,6 +2,8 @@ import { alignWord, LETTER_COST, LOOK_ALIKE_COST, syllablesOf } from '../text/ha
 import { COMMON_WORDS, KINDS, SPECIALTIES, USUAL_SYLLABLES } from './words';
 
 const KNOWN_WORDS = [...KINDS, ...SPECIALTIES, ...COMMON_WORDS];
+/** In syllables. */
+const PERSON_NAME_LENGTH = 3;
 /** A rare syllable, or a digit or a small letter by itself. */
 const ODDITY = new RegExp(`(?![${USUAL_SYLLABLES}])[가-힣]|(?<!\\w)[\\da-z](?!\\w)`);
 
@@ -47,6 +49,15 @@ export function withCommonWords(name: string, unconfirmed: string): string {
     at += word.length - 1;
   }
   return guess;
+}
+
+/** Clinics often start with their owner's name. Corrects one wrong letter there from a name in `nearbyTexts`. */
+export function correctOwnerPrefix(name: string, nearbyTexts: readonly string[]): string {
+  const ownerName = nearbyTexts
+    .map(syllablesOf)
+    .filter((text) => text.length === PERSON_NAME_LENGTH)
+    .find((text) => alignWord(text, name, 0, LETTER_COST) !== null);
+  return ownerName ? ownerName + name.slice(PERSON_NAME_LENGTH) : name;
 }
 
 /** Two syllables are as likely a name of their own, unless just a stroke tells them from the word. */
