@@ -1,4 +1,4 @@
-import { alignWord, LETTER_COST, LOOK_ALIKE_COST, syllablesOf } from '../text/hangul';
+import { alignWord, LETTER_COST, LOOK_ALIKE_COST, misreadCost, syllablesOf } from '../text/hangul';
 import { COMMON_WORDS, KINDS, SPECIALTIES, USUAL_SYLLABLES } from './words';
 
 const KNOWN_WORDS = [...KINDS, ...SPECIALTIES, ...COMMON_WORDS];
@@ -10,14 +10,27 @@ const ODDITY = new RegExp(`(?![${USUAL_SYLLABLES}])[가-힣]|(?<!\\w)[\\da-z](?!
 /** Common words with a syllable that the browser's recognizer does not know, by what it reads instead. */
 const UNREADABLE = [
   [/(?<=메디|위드)[밤팔팡]|팝(?=.*약국)/, '팜'], // pharm
-  [/^으(?!뜸) ?[틈듬뜨뜬뜰뜽똥]?/, '으뜸'], // the best
   [/기[쁜쁠뽐뿜]/, '기쁨'], // joy
   [/[셋섯삿]별/, '샛별'], // morning star
   [/[살샤]롬/, '샬롬'], // shalom
 ] as const;
 
 export function withUnreadableSyllables(name: string): string {
-  return UNREADABLE.reduce((guess, [asRead, word]) => guess.replace(asRead, word), name);
+  return UNREADABLE.reduce(
+    (guess, [asRead, word]) => guess.replace(asRead, word),
+    restoreEutteumPrefix(name),
+  );
+}
+
+/**
+ * A name that starts with 으 starts with 으뜸 (eutteum, "the best"). The next syllable is replaced if it shares a
+ * letter with 뜸. Otherwise the recognizer omitted 뜸, and it is inserted.
+ */
+function restoreEutteumPrefix(name: string): string {
+  return name.replace(/^으 ?(.)/, (_, nextSyllable: string) => {
+    const isMisread = misreadCost('뜸'.charCodeAt(0), nextSyllable.charCodeAt(0)) < 1;
+    return isMisread ? '으뜸' : `으뜸${nextSyllable}`;
+  });
 }
 
 /**
