@@ -97,6 +97,8 @@ function doubtOf(best: Evidence, rival: Evidence | undefined, isUnclear: boolean
   const { isLabelled, isInPlace, sums, repeats } = best;
   if (sums === 'disagree') return 'sumsDisagree';
   if (rival && scoreOf(best) - scoreOf(rival) < CLEAR_LEAD) return 'severalCandidates';
+  // The same misread digit in the total and in one addend makes two different amounts match a sum each.
+  if (sums === 'exact' && rival?.sums === 'exact' && isUnclear) return 'sumsDisagree';
   if (sums === 'exact') return isLabelled || isInPlace || repeats > 0 ? null : 'noLabel';
   if (sums === 'rounded') return isLabelled || (isInPlace && repeats > 0) ? null : 'noLabel';
   if (!isLabelled) return 'noLabel';

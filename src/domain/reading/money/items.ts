@@ -77,6 +77,8 @@ function checkAgainstTotals(grid: Grid, patientTotal: number): (row: GridRow) =>
     if (fitOf(patientTotal, [owed]) && uninsured % ROUND_PRICE === 0) return true;
     if (copayment > 0 && !copaymentsAddUp) return false;
     if (shortfall === 0 || uninsured === 0 || uninsured === allUninsured) return true;
-    return fitsTotals && !first.isDoubtful && uninsured % ROUND_PRICE === 0;
+    // Without a thousands separator, a price that lost a trailing zero is still round.
+    const mayLackZero = !first.isGrouped && uninsured * 10 <= uninsured + shortfall;
+    return fitsTotals && !first.isDoubtful && !mayLackZero && uninsured % ROUND_PRICE === 0;
   };
 }

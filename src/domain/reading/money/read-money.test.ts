@@ -23,6 +23,11 @@ describe("a hospital receipt's amount", () => {
     expect(amountOf(hospitalReceipt({ total: '38,500', paid: '38,500' })).doubt).toBe('sumsDisagree');
   });
 
+  it('is flagged where the total and one addend have the same misread digit', () => {
+    const page = hospitalReceipt({ total: '39,509', sums: '19,509 | 45,500 | 20,000' });
+    expect(amountOf(page).doubt).toBe('sumsDisagree');
+  });
+
   it('follows the sums and the money paid against a misread cell, and offers that too', () => {
     const { value, candidates } = amountOf(hospitalReceipt({ total: '89,500' }));
     expect([value, candidates[0].value]).toEqual([39_500, 89_500]);
@@ -194,6 +199,7 @@ describe('parts', () => {
 
   it.each([
     ['rows that are printed empty or with 0', {}],
+    ['an item whose price may lack a trailing zero', { item: '제증명료', extra: '2000' }],
     ['a ward of four beds', { item: '4인실 이상' }],
     ['an item whose digits the sums do not bear out', { item: '제증명료', extra: '28,000' }],
     [
