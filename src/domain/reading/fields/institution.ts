@@ -45,7 +45,9 @@ export function readName(sheet: Sheet, form: Form): Verdict<string> {
 }
 
 function scoreOf(name: Name, all: readonly Name[]): number {
-  const isInPlace = all.some((other) => other.isInPlace && (other === name || resembles(name, other)));
+  const isInPlace = all.some(
+    (other) => other.isInPlace && (other === name || differsByOneSyllable(name.value, other.value)),
+  );
   return (
     WEIGHTS.place * Number(isInPlace) +
     WEIGHTS.ending * Number(name.endsWell) +
@@ -64,16 +66,22 @@ function copiesOf(name: Name, all: readonly Name[]): number {
   return all.filter((other) => other !== name && syllablesOf(other.value).endsWith(syllables)).length;
 }
 
-/** The same name, but for one misread syllable. */
-function resembles(a: Name, b: Name): boolean {
-  const [first, second] = [syllablesOf(a.value), syllablesOf(b.value)];
+function differsByOneSyllable(a: string, b: string): boolean {
+  const [first, second] = [syllablesOf(a), syllablesOf(b)];
   return first !== second && first.length === second.length && alignWord(first, second, 0, 1) !== null;
 }
 
-/** Whether `other` ends with `name` except for one syllable. `other` may have a prefix, such as an address. */
-function isConflictingCopy(name: Name, other: Name): boolean {
-  const suffix = syllablesOf(other.value).slice(-syllablesOf(name.value).length);
-  return resembles(name, { ...other, value: suffix });
+/**
+ * Whether `all` has a copy of `name` that differs by one syllable. Unless there is also an exact copy, that
+ * includes low-confidence copies and those with a prefix, such as an address.
+ */
+function hasConflictingCopy(name: Name, all: readonly Name[]): boolean {
+  if (all.some((other) => isClear(other) && differsByOneSyllable(name.value, other.value))) return true;
+  if (copiesOf(name, all) > 0) return false;
+  const syllableCount = syllablesOf(name.value).length;
+  return all.some((other) =>
+    differsByOneSyllable(name.value, syllablesOf(other.value).slice(-syllableCount)),
+  );
 }
 
 function findNearbyCells(sheet: Sheet, name: Name): Cell[] {
@@ -84,9 +92,7 @@ function findNearbyCells(sheet: Sheet, name: Name): Cell[] {
 
 function doubtOf(name: Name, all: readonly Name[]): Doubt | null {
   if (!name.endsWell || name.mending > SLIGHT_MENDING) return 'hardToRead';
-  if (all.some((other) => isClear(other) && resembles(name, other))) return 'severalCandidates';
-  if (copiesOf(name, all) === 0 && all.some((other) => isConflictingCopy(name, other)))
-    return 'severalCandidates';
+  if (hasConflictingCopy(name, all)) return 'severalCandidates';
   if (name.isInPlace) return null;
   return all.some((other) => other.endsWell && other.value !== name.value) ? 'severalCandidates' : 'noLabel';
 }
